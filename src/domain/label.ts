@@ -1,0 +1,11 @@
+import type { SyncedRecord } from './syncedRecord';
+
+/** Tags and people have the same shape and rules; the kind is the name of their table. */
+export type LabelKind = 'tags' | 'people';
+
+export const MAX_LABEL_LENGTH: Record<LabelKind, number> = { tags: 30, people: 60 };
+
+/** A tag, or a person whose display name is `label`. */
+export interface LabelRecord extends SyncedRecord {
+  label: string;
+}
