@@ -1,0 +1,44 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Drink } from '../domain/drink';
+import type { FilterCriteria } from '../domain/filterPreset';
+
+export type TabParamList = {
+  /** The filter sheet returns its result through `criteria`. */
+  Journal: { criteria?: FilterCriteria } | undefined;
+  Scan: undefined;
+  Profile: undefined;
+  Settings: undefined;
+};
+
+export interface CaptureParams {
+  /** The moment to edit. Without it, Capture logs a new one. */
+  momentId?: string;
+  /** Initial fields of a new moment. */
+  prefill?: Drink & { price?: string };
+}
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Capture: CaptureParams | undefined;
+  Filters: { criteria: FilterCriteria };
+  MomentDetail: { momentId: string };
+  PhotoViewer: { momentId: string; photoIndex: number };
+  /** The moments that have one grape, style, region or tag of the taste profile. */
+  FeatureMoments: { featureKey: string; title: string };
+  ScanReview: { scanId: string };
+  ScanResults: { scanId: string };
+  TagsAndPeople: undefined;
+  About: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<RootStackParamList>
+>;

@@ -1,0 +1,32 @@
+import type { ComponentType } from 'react';
+import type { Clock } from './clock';
+import type { Database } from './database';
+import type { DatePickerProps } from './datePicker';
+import type { Dialogs } from './dialogs';
+import type { DocumentPicker } from './documentPicker';
+import type { FileSystem } from './fileSystem';
+import type { Haptics } from './haptics';
+import type { Lifecycle } from './lifecycle';
+import type { PhotoPicker } from './photoPicker';
+import type { Random } from './random';
+import type { Sharing } from './sharing';
+import type { SystemSettings } from './systemSettings';
+import type { TextRecognizer } from './textRecognizer';
+
+/** Everything that the app needs from the device. An entry point passes it to `App`. */
+export interface Services {
+  clock: Clock;
+  database: Database;
+  /** The system's compact date control. */
+  DatePicker: ComponentType<DatePickerProps>;
+  dialogs: Dialogs;
+  documentPicker: DocumentPicker;
+  fileSystem: FileSystem;
+  haptics: Haptics;
+  lifecycle: Lifecycle;
+  photoPicker: PhotoPicker;
+  random: Random;
+  sharing: Sharing;
+  systemSettings: SystemSettings;
+  textRecognizer: TextRecognizer;
+}
