@@ -1,0 +1,57 @@
+import type { LiquidColor } from '../drink';
+import { getLineage, type Term } from './term';
+
+/** What a set of terms says about one drink, directly or by implication. */
+export interface DrinkDescription {
+  grapes: Term[];
+  style?: Term;
+  region?: Term;
+  color?: LiquidColor;
+}
+
+/** Returns the first of `terms` that is not generic, narrowed by any later term inside it. */
+function pickMostSpecific(terms: readonly Term[]): Term | undefined {
+  const first = terms.find((term) => !term.isGeneric) ?? terms[0];
+  return (
+    first && terms.reduce((best, term) => (getLineage(term).includes(best) ? term : best), first)
+  );
+}
+
+/** The generic wine styles are the colors, Red and White. */
+function isWineColor(style: Term): boolean {
+  return style.category === 'wine' && (style.isGeneric === true || style.color === 'rose');
+}
+
+function getSharedColor(grapes: readonly Term[]): LiquidColor | undefined {
+  const color = grapes[0]?.color;
+  return grapes.every((grape) => grape.color === color) ? color : undefined;
+}
+
+/** Sancerre implies Sauvignon Blanc, Sancerre Rouge Pinot Noir, and Burgundy alone neither. */
+function getImpliedGrapes({ grapes = [], style }: Term, statedColor?: LiquidColor): Term[] {
+  // A sparkling or fortified wine blends grapes of both colors.
+  if (style && !isWineColor(style)) return [...grapes];
+  const wineColor = statedColor ?? style?.color ?? getSharedColor(grapes);
+  const grapeColor = wineColor === 'rose' ? 'red' : wineColor;
+  return grapes.filter((grape) => grape.color === grapeColor);
+}
+
+/** Describes the drink that `terms` name. They are of one category, the most reliable first. */
+export function describeDrink(terms: readonly Term[]): DrinkDescription {
+  const styles = terms.filter((term) => term.kind === 'style');
+  const namedGrapes = [...new Set(terms.filter((term) => term.kind === 'grape'))];
+  const region = pickMostSpecific(terms.filter((term) => term.kind === 'region'));
+  const roseStyle = styles.find((style) => style.color === 'rose');
+  const statedColor = (roseStyle ?? styles.find(isWineColor))?.color;
+
+  const grapes =
+    namedGrapes.length === 0 && region ? getImpliedGrapes(region, statedColor) : namedGrapes;
+  // A region's usual color gives way to a stated color or grape; Champagne stays sparkling.
+  const isColorKnown = statedColor !== undefined || namedGrapes.length > 0;
+  if (region?.style && !(isColorKnown && isWineColor(region.style))) styles.push(region.style);
+  const style = pickMostSpecific(styles);
+
+  // "Red" and "White" also occur in producers' names, so a grape outranks them.
+  const styleColor = style?.isGeneric ? (namedGrapes[0]?.color ?? style.color) : style?.color;
+  return { grapes, style, region, color: roseStyle?.color ?? styleColor ?? grapes[0]?.color };
+}

@@ -1,0 +1,89 @@
+import type { Category } from '../drink';
+import { tokenizeText } from '../text';
+import { getTerms } from './getTerms';
+import type { Term } from './term';
+
+export interface TermMatch {
+  term: Term;
+  /** Every term with this spelling, `term` included: "Rye" is a whiskey and a beer. */
+  homonyms: readonly Term[];
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+}
+
+/** A node of a trie over tokens. `terms` are spelled by the path to the node. */
+interface TrieNode {
+  terms: Term[];
+  children?: Map<string, TrieNode>;
+}
+
+function expandSaint(token: string): string {
+  return token === 'st' ? 'saint' : token;
+}
+
+function getOrAddChild(node: TrieNode, token: string): TrieNode {
+  const key = expandSaint(token);
+  node.children ??= new Map();
+  let child = node.children.get(key);
+  if (!child) {
+    child = { terms: [] };
+    node.children.set(key, child);
+  }
+  return child;
+}
+
+function buildTrie(): TrieNode {
+  const root: TrieNode = { terms: [] };
+  for (const term of getTerms()) {
+    for (const spelling of term.spellings) {
+      tokenizeText(spelling).reduce(getOrAddChild, root).terms.push(term);
+    }
+  }
+  return root;
+}
+
+let trie: TrieNode | undefined;
+
+function findLongestTerm(
+  tokens: readonly string[],
+  startIndex: number,
+  category: Category | undefined,
+): TermMatch | undefined {
+  let node: TrieNode | undefined = (trie ??= buildTrie());
+  let match: TermMatch | undefined;
+  for (let index = startIndex; index < tokens.length; index += 1) {
+    node = node.children?.get(expandSaint(tokens[index] ?? ''));
+    if (!node) break;
+    const term = category
+      ? node.terms.find((candidate) => (candidate.category ?? category) === category)
+      : node.terms[0];
+    if (term) match = { term, homonyms: node.terms, startIndex, endIndex: index + 1 };
+  }
+  return match;
+}
+
+/**
+ * Finds the dictionary terms in `tokens` (from `tokenizeText`), left to right and without overlap.
+ * The longest term wins. With `category`, the terms of other categories are ignored.
+ */
+export function findTerms(tokens: readonly string[], category?: Category): TermMatch[] {
+  const matches: TermMatch[] = [];
+  let index = 0;
+  while (index < tokens.length) {
+    const match = findLongestTerm(tokens, index, category);
+    if (match) matches.push(match);
+    index = match ? match.endIndex : index + 1;
+  }
+  return matches;
+}
+
+/** Returns the terms of `findTerms` for untokenized `text`. */
+export function findTermsInText(text: string, category?: Category): Term[] {
+  return findTerms(tokenizeText(text), category).map(({ term }) => term);
+}
+
+/** Like `findTermsInText`, and reads a style written family first: "Stout - Oatmeal". */
+export function findTermsInStyle(style: string, category: Category): Term[] {
+  return findTermsInText(style.split(' - ').reverse().join(' '), category);
+}

@@ -1,0 +1,39 @@
+import type { Category, LiquidColor } from '../drink';
+
+/** The kinds of term that describe a drink, and that a drink has a field for. */
+export type DescriptorKind = 'grape' | 'style' | 'region';
+
+/** A `keyword` ("brewery") or a `brand` ("Guinness") is evidence of a category only. */
+export type TermKind = DescriptorKind | 'keyword' | 'brand';
+
+export interface Term {
+  kind: TermKind;
+  /** The display name. */
+  name: string;
+  /** The display name, then its synonyms and abbreviations. */
+  spellings: readonly string[];
+  /** Absent for a country or a state. */
+  category?: Category;
+  color?: LiquidColor;
+  /** The region around a region, or the family of a style. */
+  parent?: Term;
+  /** The main grapes of a region, where its name implies them. */
+  grapes?: readonly Term[];
+  /** What a region makes unless the label says otherwise: Sparkling for Champagne. */
+  style?: Term;
+  /** Too broad to describe a taste: a country, a state, Red, Ale. */
+  isGeneric?: boolean;
+}
+
+export interface Descriptor extends Term {
+  kind: DescriptorKind;
+}
+
+export function isDescriptor(term: Term): term is Descriptor {
+  return term.kind !== 'keyword' && term.kind !== 'brand';
+}
+
+/** Returns `term`, then its ancestors from the nearest. */
+export function getLineage(term: Term): Term[] {
+  return term.parent ? [term, ...getLineage(term.parent)] : [term];
+}
