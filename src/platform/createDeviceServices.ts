@@ -1,0 +1,35 @@
+import { systemClock } from '../services/clock';
+import type { Services } from '../services/services';
+import { createDeviceDatabase } from './createDeviceDatabase';
+import { createDevicePhotoPicker } from './createDevicePhotoPicker';
+import { DeviceDatePicker } from './DeviceDatePicker';
+import { deviceDialogs } from './deviceDialogs';
+import { deviceDocumentPicker } from './deviceDocumentPicker';
+import { deviceFileSystem } from './deviceFileSystem';
+import { deviceHaptics } from './deviceHaptics';
+import { deviceLifecycle } from './deviceLifecycle';
+import { deviceRandom } from './deviceRandom';
+import { DeviceSafeAreaProvider } from './DeviceSafeAreaProvider';
+import { deviceSharing } from './deviceSharing';
+import { deviceSystemSettings } from './deviceSystemSettings';
+import { deviceTextRecognizer } from './deviceTextRecognizer';
+
+/** Call once per process: the result owns the database connection and the photo picker's lock. */
+export function createDeviceServices(): Services {
+  return {
+    clock: systemClock,
+    database: createDeviceDatabase(),
+    DatePicker: DeviceDatePicker,
+    dialogs: deviceDialogs,
+    documentPicker: deviceDocumentPicker,
+    fileSystem: deviceFileSystem,
+    haptics: deviceHaptics,
+    lifecycle: deviceLifecycle,
+    photoPicker: createDevicePhotoPicker(),
+    random: deviceRandom,
+    SafeAreaProvider: DeviceSafeAreaProvider,
+    sharing: deviceSharing,
+    systemSettings: deviceSystemSettings,
+    textRecognizer: deviceTextRecognizer,
+  };
+}

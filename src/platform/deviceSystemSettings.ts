@@ -1,0 +1,6 @@
+import { Linking } from 'react-native';
+import type { SystemSettings } from '../services/systemSettings';
+
+export const deviceSystemSettings: SystemSettings = {
+  openAppSettings: () => void Linking.openSettings(),
+};
