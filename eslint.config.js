@@ -48,6 +48,7 @@ module.exports = defineConfig(
   {
     rules: {
       // tsc checks these, and the rules parse every imported package.
+      'import/no-unresolved': 'off',
       'import/namespace': 'off',
       'import/default': 'off',
       'import/no-named-as-default': 'off',

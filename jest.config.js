@@ -12,6 +12,8 @@ const ES_MODULE_PACKAGES = [
   'tinybase',
   'arktype',
   'uuid',
+  'fast-check',
+  'pure-rand',
   'modern-tar',
   'd3-dsv',
   '@exodus/bytes',
@@ -25,11 +27,7 @@ module.exports = {
   testTimeout: 60_000,
   resolver: 'react-native-reanimated/jest/resolver',
   transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup',
-    '@shopify/flash-list/jestSetup',
-    './test/setup.ts',
-  ],
+  setupFiles: ['@shopify/flash-list/jestSetup', './test/setup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',

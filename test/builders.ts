@@ -1,4 +1,6 @@
+import type { MomentInput } from '../src/domain/capture/momentForm';
 import { EMPTY_CRITERIA, type FilterPreset } from '../src/domain/filterPreset';
+import type { JournalRecords } from '../src/domain/journalRecords';
 import type { LabelRecord } from '../src/domain/label';
 import type { Moment, Photo } from '../src/domain/moment';
 
@@ -46,4 +48,30 @@ export function buildPreset(overrides: Partial<FilterPreset> = {}): FilterPreset
     updatedAt: DEFAULT_TIMESTAMP,
     ...overrides,
   };
+}
+
+/** Returns `count` moments named "Drink 1", "Drink 2" and so on. */
+export function buildMoments(count: number, overrides: Partial<Moment> = {}) {
+  return Array.from({ length: count }, (_, index) =>
+    buildMoment({ name: `Drink ${index + 1}`, ...overrides }),
+  );
+}
+
+export function buildMomentInput(overrides: Partial<MomentInput> = {}): MomentInput {
+  return {
+    name: 'House Pour',
+    category: 'wine',
+    grapes: [],
+    occurredAt: DEFAULT_TIMESTAMP,
+    utcOffsetMinutes: 0,
+    favorite: false,
+    tags: [],
+    people: [],
+    photos: [],
+    ...overrides,
+  };
+}
+
+export function buildJournalRecords(overrides: Partial<JournalRecords> = {}): JournalRecords {
+  return { moments: [], tags: [], people: [], presets: [], ...overrides };
 }

@@ -1,4 +1,5 @@
 import type { SyncedRecord } from './syncedRecord';
+import { collapseWhitespace } from './text';
 
 /** Tags and people have the same shape and rules; the kind is the name of their table. */
 export type LabelKind = 'tags' | 'people';
@@ -8,4 +9,9 @@ export const MAX_LABEL_LENGTH: Record<LabelKind, number> = { tags: 30, people: 6
 /** A tag, or a person whose display name is `label`. */
 export interface LabelRecord extends SyncedRecord {
   label: string;
+}
+
+/** Labels with one key are the same label. Accents count: "Rosé" and "Rose" differ. */
+export function getLabelKey(text: string): string {
+  return collapseWhitespace(text).normalize('NFC').toLowerCase();
 }

@@ -49,3 +49,9 @@ export function collapseWhitespace(text: string): string {
 export function truncateText(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
 }
+
+/** Orders by UTF-16 code unit: the same in every locale, and much faster than `localeCompare`. */
+export function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

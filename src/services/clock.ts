@@ -1,3 +1,6 @@
+import { toLocalDate, type LocalDate, type MomentTime } from '../domain/localTime';
+import { toTimestamp } from '../domain/syncedRecord';
+
 export type CancelTimer = () => void;
 
 export interface Clock {
@@ -21,3 +24,17 @@ export const systemClock: Clock = {
     return () => clearTimeout(timerId);
   },
 };
+
+export function getToday(clock: Clock): LocalDate {
+  const timeMs = clock.getTimeMs();
+  return toLocalDate(timeMs, clock.getUtcOffsetMinutes(timeMs));
+}
+
+export function getCurrentYear(clock: Clock): number {
+  return new Date(getToday(clock)).getUTCFullYear();
+}
+
+/** Returns `timeMs` with the offset that the device's time zone has at that instant. */
+export function getDeviceTime(clock: Clock, timeMs: number = clock.getTimeMs()): MomentTime {
+  return { occurredAt: toTimestamp(timeMs), utcOffsetMinutes: clock.getUtcOffsetMinutes(timeMs) };
+}

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 import type { Clock } from './clock';
 import type { Database } from './database';
 import type { DatePickerProps } from './datePicker';
@@ -26,6 +26,8 @@ export interface Services {
   lifecycle: Lifecycle;
   photoPicker: PhotoPicker;
   random: Random;
+  /** Provides the contexts of react-native-safe-area-context. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   sharing: Sharing;
   systemSettings: SystemSettings;
   textRecognizer: TextRecognizer;
