@@ -17,8 +17,8 @@ function pickMostSpecific(terms: readonly Term[]): Term | undefined {
   );
 }
 
-/** The generic wine styles are the colors, Red and White. */
-function isWineColor(style: Term): boolean {
+/** True for Red, White and Rosé. */
+export function isWineColor(style: Term): boolean {
   return style.category === 'wine' && (style.isGeneric === true || style.color === 'rose');
 }
 

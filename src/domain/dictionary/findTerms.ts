@@ -1,5 +1,6 @@
 import type { Category } from '../drink';
 import { tokenizeText } from '../text';
+import { getOrCreate } from './getOrCreate';
 import { getTerms } from './getTerms';
 import type { Term } from './term';
 
@@ -23,14 +24,8 @@ function expandSaint(token: string): string {
 }
 
 function getOrAddChild(node: TrieNode, token: string): TrieNode {
-  const key = expandSaint(token);
   node.children ??= new Map();
-  let child = node.children.get(key);
-  if (!child) {
-    child = { terms: [] };
-    node.children.set(key, child);
-  }
-  return child;
+  return getOrCreate(node.children, expandSaint(token), () => ({ terms: [] }));
 }
 
 function buildTrie(): TrieNode {

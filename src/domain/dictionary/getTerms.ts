@@ -18,13 +18,14 @@ import type { Term, TermKind } from './term';
 /** Turns the data tables into terms, and their references by name into references to terms. */
 class TermListBuilder {
   readonly terms: Term[] = [];
-  private readonly termsByName = new Map<string, Term>();
+  private readonly termsByKey = new Map<string, Term>();
 
-  addTerm(names: Names, fields: Omit<Term, 'name' | 'spellings'>): void {
+  addTerm(names: Names, fields: Omit<Term, 'key' | 'name' | 'spellings'>): void {
     const spellings = names.split(' | ');
-    const term = { name: spellings[0] ?? names, spellings, ...fields };
+    const name = spellings[0] ?? names;
+    const term = { key: `${fields.kind}:${name}`, name, spellings, ...fields };
     this.terms.push(term);
-    this.termsByName.set(`${term.kind}:${term.name}`, term);
+    this.termsByKey.set(term.key, term);
   }
 
   addGrapes(grapes: readonly Names[], color: LiquidColor): void {
@@ -70,7 +71,7 @@ class TermListBuilder {
   }
 
   private getTerm(kind: TermKind, name: string): Term {
-    const term = this.termsByName.get(`${kind}:${name}`);
+    const term = this.termsByKey.get(`${kind}:${name}`);
     if (!term) throw new Error(`The dictionary refers to ${kind} "${name}" before defining it`);
     return term;
   }

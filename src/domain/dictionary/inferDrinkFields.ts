@@ -1,17 +1,9 @@
-import { MIN_VINTAGE, type Category, type Drink } from '../drink';
+import type { Category, Drink } from '../drink';
 import { tokenizeText } from '../text';
 import { collectCategoryEvidence, pickCategory } from './categoryEvidence';
 import { describeDrink } from './describeDrink';
 import { findTermsInText } from './findTerms';
-
-/** An older year in the name of a beer or a spirit is a brand: "Old Forester 1920". */
-const MIN_NON_WINE_VINTAGE = 1980;
-
-/** True if `token` is a year that a drink of `category` can have as its vintage. */
-export function isVintageToken(token: string, currentYear: number, category?: Category): boolean {
-  const minVintage = category === 'wine' ? MIN_VINTAGE : MIN_NON_WINE_VINTAGE;
-  return /^\d{4}$/.test(token) && Number(token) >= minVintage && Number(token) <= currentYear;
-}
+import { isVintageToken } from './isVintageToken';
 
 /**
  * Returns the fields that `text` states or implies, and omits the others. `knownCategory`, when the
@@ -24,7 +16,7 @@ export function inferDrinkFields(
 ): Partial<Drink> {
   const tokens = tokenizeText(text);
   const category = knownCategory ?? pickCategory(collectCategoryEvidence(tokens));
-  const vintage = tokens.findLast((token) => isVintageToken(token, currentYear, category));
+  const vintage = tokens.findLast((token) => isVintageToken(token, category, currentYear));
   const { grapes, style, region } = describeDrink(findTermsInText(text, category));
   return {
     ...(category && { category }),

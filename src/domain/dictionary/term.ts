@@ -7,6 +7,8 @@ export type DescriptorKind = 'grape' | 'style' | 'region';
 export type TermKind = DescriptorKind | 'keyword' | 'brand';
 
 export interface Term {
+  /** The kind and the name: "grape:Syrah". */
+  key: string;
   kind: TermKind;
   /** The display name. */
   name: string;
@@ -25,11 +27,7 @@ export interface Term {
   isGeneric?: boolean;
 }
 
-export interface Descriptor extends Term {
-  kind: DescriptorKind;
-}
-
-export function isDescriptor(term: Term): term is Descriptor {
+export function isDescriptor(term: Term): boolean {
   return term.kind !== 'keyword' && term.kind !== 'brand';
 }
 

@@ -3,7 +3,7 @@ import type { StyleData } from './tables';
 export const BEER_STYLES: StyleData = {
   generic: [['Ale | Ales', 'paleBeer']],
   families: [
-    ['IPA | India Pale Ale | IPAs | I.P.A.', 'paleBeer'],
+    ['IPA | India Pale Ale | India Pale | IPAs | I.P.A.', 'paleBeer'],
     ['Lager | Lagers', 'paleBeer'],
     ['Stout | Stouts', 'darkBeer'],
     ['Porter | Porters', 'darkBeer'],

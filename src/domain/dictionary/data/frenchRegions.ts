@@ -3,12 +3,8 @@ import type { RegionTable } from './tables';
 export const FRENCH_REGIONS: RegionTable = {
   France: [
     ['Alsace | Elsass'],
-    ['Beaujolais | Beaujolais-Villages', 'Gamay, Chardonnay', 'Red'],
-    [
-      'Bordeaux | Bordeaux Supérieur | Claret | Burdeos',
-      'Merlot, Cabernet Sauvignon, Sauvignon Blanc, Sémillon',
-      'Red',
-    ],
+    ['Beaujolais', 'Gamay, Chardonnay', 'Red'],
+    ['Bordeaux | Claret | Burdeos', 'Merlot, Cabernet Sauvignon, Sauvignon Blanc, Sémillon', 'Red'],
     ['Burgundy | Bourgogne | Borgoña | Borgogna | Burgund', 'Pinot Noir, Chardonnay'],
     ['Champagne | Champán | Champagner', 'Chardonnay, Pinot Noir, Pinot Meunier', 'Sparkling'],
     ['Corsica | Corse'],
@@ -47,7 +43,7 @@ export const FRENCH_REGIONS: RegionTable = {
     ['Moulis', 'Cabernet Sauvignon, Merlot'],
   ],
   Burgundy: [
-    ['Chablis | Petit Chablis', 'Chardonnay'],
+    ['Chablis', 'Chardonnay'],
     ['Côte de Nuits | Côtes de Nuits', 'Pinot Noir'],
     ['Côte de Beaune | Côtes de Beaune', 'Pinot Noir, Chardonnay'],
     ['Côte Chalonnaise', 'Pinot Noir, Chardonnay'],
@@ -146,11 +142,7 @@ export const FRENCH_REGIONS: RegionTable = {
     ['Hermitage', 'Syrah, Marsanne, Roussanne', 'Red'],
     ['Crozes-Hermitage', 'Syrah, Marsanne, Roussanne', 'Red'],
     ['Saint-Joseph', 'Syrah, Marsanne, Roussanne', 'Red'],
-    [
-      'Côtes du Rhône | Côtes du Rhône Villages | Côte du Rhône | CDR',
-      'Grenache, Syrah, Mourvèdre, Grenache Blanc',
-      'Red',
-    ],
+    ['Côtes du Rhône | Côte du Rhône | CDR', 'Grenache, Syrah, Mourvèdre, Grenache Blanc', 'Red'],
     [
       'Châteauneuf-du-Pape | Châteauneuf | CDP',
       'Grenache, Syrah, Mourvèdre, Grenache Blanc',

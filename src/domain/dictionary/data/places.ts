@@ -4,7 +4,7 @@ import type { Names, RegionTable } from './tables';
 export const COUNTRIES: readonly Names[] = [
   'Argentina | Argentine | Argentinien | Arg',
   'Armenia',
-  'Australia | Australie | Australien | Aus',
+  'Australia | Australie | Australien',
   'Austria | Österreich | Autriche',
   'Barbados',
   'Belgium | Belgique | België | Belgien | Bélgica | Belgio',
@@ -21,7 +21,7 @@ export const COUNTRIES: readonly Names[] = [
   'Dominican Republic',
   'Estonia',
   'Finland',
-  'France | Francia | Frankreich | França | Frankrijk | Fr | Fra',
+  'France | Francia | Frankreich | França | Frankrijk',
   'Georgia',
   'Germany | Deutschland | Allemagne | Alemania | Germania | Ger',
   'Greece | Grèce | Grecia',
@@ -67,7 +67,7 @@ export const COUNTRIES: readonly Names[] = [
   'Turkey | Türkiye',
   'Ukraine',
   'United Kingdom | UK | Great Britain',
-  'United States | USA | US | U.S.A. | États-Unis | Estados Unidos',
+  'United States | USA | U.S.A. | États-Unis | Estados Unidos',
   'Uruguay',
   'Venezuela',
 ];
@@ -80,7 +80,7 @@ export const STATES: RegionTable = {
     ['Northern Ireland'],
   ],
   'United States': [
-    ['California | CA | Calif | Californie'],
+    ['California | Calif | Californie'],
     ['Colorado'],
     ['Florida'],
     ['Illinois'],
@@ -99,7 +99,7 @@ export const STATES: RegionTable = {
     ['Texas | TX'],
     ['Vermont | VT'],
     ['Virginia'],
-    ['Washington | Washington State | WA'],
+    ['Washington | Washington State'],
     ['Wisconsin'],
   ],
   Australia: [
@@ -107,7 +107,7 @@ export const STATES: RegionTable = {
     ['South Australia'],
     ['South Eastern Australia | South East Australia | SE Australia'],
     ['Tasmania | Tas'],
-    ['Victoria | Vic'],
+    ['Victoria'],
     ['Western Australia'],
   ],
   Canada: [['British Columbia'], ['Nova Scotia'], ['Ontario'], ['Quebec']],

@@ -18,7 +18,7 @@ export const WINE_STYLES: StyleData = {
     ],
     ['Orange Wine | Skin Contact | Amber Wine | Vin Orange | Ramato', 'white'],
     [
-      'Sparkling | Sparkling Wine | Bubbles | Fizz | Brut | Extra Brut | Brut Nature | Spumante | Spumanti | Bollicine | Espumoso | Espumosos | Espumante | Mousseux | Bulles | Schaumwein',
+      'Sparkling | Sparkling Wine | Bubbles | Fizz | Brut | Spumante | Spumanti | Bollicine | Espumoso | Espumosos | Espumante | Mousseux | Bulles | Schaumwein',
       'white',
     ],
     ['Dessert | Dessert Wine | Sweet Wine | Moelleux | Vino Dulce', 'white'],
@@ -49,6 +49,8 @@ export const WINE_STYLES: StyleData = {
     Rosé: [['White Zinfandel | White Zin']],
     Sparkling: [
       ['Crémant'],
+      ['Extra Brut'],
+      ['Brut Nature | Zero Dosage | Pas Dosé'],
       ['Pét-Nat | Pétillant Naturel | Petnat | Méthode Ancestrale | Col Fondo'],
       ['Blanc de Blancs'],
       ['Blanc de Noirs'],

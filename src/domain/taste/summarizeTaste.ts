@@ -1,0 +1,26 @@
+import type { RankedFeature, TasteProfile } from './computeTasteProfile';
+import { formatFeatureLabel } from './formatFeatureLabel';
+
+const MAX_LABEL_COUNT = 3;
+const MIN_REPEAT_COUNT = 2;
+
+/** Lists the best feature of each kind, then the second best, as "A, B and C". */
+function listFeatures({ grapes, regions, styles }: TasteProfile, minCount: number): string {
+  const isFrequent = ({ count }: RankedFeature): boolean => count >= minCount;
+  const ranked = [grapes, regions, styles]
+    .flatMap((features) => features.filter(isFrequent).map(({ label }, rank) => ({ label, rank })))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ label }) => formatFeatureLabel(label));
+  const labels = [...new Set(ranked)].slice(0, MAX_LABEL_COUNT);
+  const lastLabel = labels.pop() ?? '';
+  return labels.length === 0 ? lastLabel : `${labels.join(', ')} and ${lastLabel}`;
+}
+
+/** Describes `profile` in one sentence, which claims a habit only for what was logged twice. */
+export function summarizeTaste(profile: TasteProfile): string {
+  const repeated = listFeatures(profile, MIN_REPEAT_COUNT);
+  if (repeated) return `You keep coming back to ${repeated}.`;
+  const enjoyed = listFeatures(profile, 1);
+  if (enjoyed) return `So far you’ve enjoyed ${enjoyed}.`;
+  return 'Your taste is still taking shape.';
+}
