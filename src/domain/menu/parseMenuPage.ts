@@ -1,32 +1,32 @@
-import type { Frame, RecognizedLine, RecognizedPage } from '../recognizedPage';
-import { splitPrice } from './price';
+import type { RecognizedPage } from '../recognizedPage';
+import { attachFigures } from './attachFigures';
+import { buildRows } from './buildRows';
+import { composeEntries } from './composeEntries';
+import { findShelfLabels } from './findShelfLabels';
+import { groupRows } from './groupRows';
+import type { ParsedMenuPage } from './menuEntry';
+import { orderRows } from './orderRows';
+import { parseShelf } from './parseShelf';
+import { prepareLines } from './prepareLines';
+import { readFragments } from './readFragments';
+import { splitInlineNumbers } from './splitInlineNumbers';
+import { straightenLines } from './straightenLines';
 
-export interface MenuEntry {
-  /** The editable line: the drink's name and vintage, without price, bin number or dot leaders. */
-  text: string;
-  /** Continuation lines, table cells and section headings, joined with " · ". */
-  detail?: string;
-  /** Display text. */
-  price?: string;
-  /** Covers the entry on the photo. */
-  frame: Frame;
-}
+export type { MenuEntry, ParsedMenuPage } from './menuEntry';
 
-export interface ParsedMenuPage {
-  /** In reading order. */
-  entries: MenuEntry[];
-  /** Readable text that is not the `text` of an entry and could be a drink. */
-  omittedLines: RecognizedLine[];
-}
-
-/** Groups the OCR lines of `page` into one entry per drink. */
+/**
+ * Groups the OCR lines of a menu or a shelf into one entry per drink; see docs/menu-parsing.md.
+ * A line with fewer than three letters is dropped unless `isKnownDrinkName` accepts it: "1664".
+ */
 export function parseMenuPage(
   page: RecognizedPage,
   isKnownDrinkName: (text: string) => boolean = () => false,
 ): ParsedMenuPage {
-  const entries = page.lines
-    .map(({ text, frame }) => ({ ...splitPrice(text), frame }))
-    .filter(({ text }) => /\p{L}{3}/u.test(text) || isKnownDrinkName(text))
-    .sort((first, second) => first.frame.top - second.frame.top);
-  return { entries, omittedLines: [] };
+  const fragments = readFragments(straightenLines(prepareLines(page.lines)), isKnownDrinkName);
+  const shelfLabels = findShelfLabels(fragments);
+  if (shelfLabels) return parseShelf(shelfLabels);
+
+  const texts = splitInlineNumbers(attachFigures(fragments));
+  const rows = orderRows(buildRows(texts));
+  return composeEntries(groupRows(rows));
 }

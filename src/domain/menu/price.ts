@@ -1,4 +1,5 @@
 import { collapseWhitespace } from '../text';
+import { findStrength, findVintage, isServing } from './figures';
 
 export interface PricedText {
   text: string;
@@ -6,13 +7,116 @@ export interface PricedText {
   price?: string;
 }
 
-const PRICE_WORD =
-  /^(?:[$£€]\d{1,5}(?:[.,]\d{1,2})?|\d{1,5}(?:[.,]\d{1,2})?[$£€]|\d{1,4}[.,]\d\d|[$£€]?[\d.]{1,6}(?:\/[$£€]?[\d.]{1,6}){1,3})$/;
+/** A `number` is a price only in context; an `amount` is one by its form. */
+type WordKind = 'amount' | 'number' | 'currency' | 'serving' | 'leader' | 'separator' | 'text';
 
-/** Splits the prices that end `line` from the text before them. */
+const LEADER = '…';
+const LEADER_RUN = /(?:[.·_…] ?){3,}|…|[-–—]{2,}|\t/g;
+const CURRENCY = /[$£€¥₹₩]|(?:eur|usd|gbp|chf|kr|zł|kč)\.?$|[.,][-–]$/gi;
+const SEPARATOR = /^[-–—/|•·~:]$/;
+const NUMBER = /^\d{1,4}(?:[.,]\d)?[+*]?$/;
+const DECIMAL = /^\d{1,4}[.,]\d\d[+*]?$/;
+const SIGNED_AMOUNT = /^(?:[$£€]\d{1,4}(?:[.,]\d\d)?|\d{1,4}(?:[.,]\d\d)?€)$/;
+/** The number after this word is a strength, unless one came before it. */
+const STRENGTH_LABEL = /^(?:abv|alc|ibu)[.:]?$/i;
+const DIGITS = /^\d[\d.,–-]*[+*]?$/;
+/** Bounds the work per word and per line. */
+const MAX_WORD_LENGTH = 40;
+const MAX_PRICE_WORD_COUNT = 16;
+
+/** True for "9/34" and "$9/glass", but not for the vintages "2019/20" or the date "02/23". */
+function isAmountList(parts: string[]): boolean {
+  const isAmount = (part: string): boolean =>
+    DIGITS.test(part) && !/^0\d/.test(part) && !findVintage(part);
+  return (
+    parts.length > 1 &&
+    parts.some(isAmount) &&
+    parts.every((part) => isAmount(part) || isServing(part) || /^[-–]?$/.test(part))
+  );
+}
+
+function classifyWord(word: string): WordKind {
+  if (word.length > MAX_WORD_LENGTH) return 'text';
+  if (word === LEADER) return 'leader';
+  if (SEPARATOR.test(word)) return 'separator';
+  if (isServing(word)) return 'serving';
+  const value = word.replace(CURRENCY, '');
+  if (value === '') return 'currency';
+  if (value !== word && DIGITS.test(value)) return 'amount';
+  if (DECIMAL.test(value) || isAmountList(value.split('/'))) return 'amount';
+  return NUMBER.test(value) && !findVintage(value) ? 'number' : 'text';
+}
+
+/** Classifies the words that end a line, back to its last word of ordinary text. */
+function classifyTail(words: string[]): WordKind[] {
+  const kinds: WordKind[] = [];
+  for (const word of words.slice(-MAX_PRICE_WORD_COUNT).reverse()) {
+    const kind = classifyWord(word);
+    if (kind === 'text')
+      return STRENGTH_LABEL.test(word) &&
+        kinds.length > 0 &&
+        !findStrength(words.slice(0, -kinds.length).join(' '))
+        ? kinds.slice(1)
+        : kinds;
+    kinds.unshift(kind);
+  }
+  return kinds;
+}
+
+function isCertainPrice(kind: WordKind, index: number, kinds: WordKind[]): boolean {
+  if (kind !== 'number') return kind === 'amount';
+  const [previous, next, afterNext] = [kinds[index - 1], kinds[index + 1], kinds[index + 2]];
+  if (previous === 'leader' || previous === 'currency' || previous === 'serving') return true;
+  // In "Glenfiddich 12 $ 14", the sign belongs to the number after it.
+  if (next === 'currency') return kinds.findLast((last) => last !== 'serving') === 'currency';
+  if (next === 'serving') return afterNext === 'separator' && kinds[index + 3] === 'number';
+  return next === 'separator' && afterNext === 'number';
+}
+
+function isPunctuation(word: string): boolean {
+  return word === LEADER || SEPARATOR.test(word);
+}
+
+/** Joins `words` without dot leaders, and without separators at either end. */
+function joinWords(words: string[]): string {
+  const start = words.findIndex((word) => !isPunctuation(word));
+  const end = words.findLastIndex((word) => !isPunctuation(word)) + 1;
+  return words
+    .slice(start, end)
+    .filter((word) => word !== LEADER)
+    .join(' ');
+}
+
+function splitAtFirstPrice(line: string, isPrice: typeof isCertainPrice): PricedText {
+  const words = collapseWhitespace(line.replace(LEADER_RUN, ` ${LEADER} `)).split(' ');
+  const kinds = classifyTail(words);
+  let priceIndex = kinds.findIndex(isPrice);
+  if (priceIndex === -1) return { text: joinWords(words) };
+  while (kinds[priceIndex - 1] === 'serving' || kinds[priceIndex - 1] === 'currency') {
+    priceIndex -= 1;
+  }
+  const textLength = words.length - kinds.length + priceIndex;
+  return { text: joinWords(words.slice(0, textLength)), price: joinWords(words.slice(textLength)) };
+}
+
+/** Before the end of a line, only a currency sign makes a price. Several are a list of offers. */
+function splitInnerPrice(text: string): PricedText {
+  const words = text.split(' ');
+  const [price, ...otherPrices] = words.filter((word) => SIGNED_AMOUNT.test(word));
+  if (!price || otherPrices.length > 0) return { text };
+  return { text: joinWords(words.filter((word) => word !== price)), price };
+}
+
+/**
+ * Splits the prices in `line`, with their servings, from the rest of its text, and removes
+ * dot leaders. A bare number stays in the text, because it may be an age: "Glenfiddich 12".
+ */
 export function splitPrice(line: string): PricedText {
-  const words = collapseWhitespace(line).split(' ');
-  const textLength = words.findLastIndex((word) => !PRICE_WORD.test(word)) + 1;
-  const price = words.slice(textLength).join(' ');
-  return { text: words.slice(0, textLength).join(' '), price: price || undefined };
+  const split = splitAtFirstPrice(line, isCertainPrice);
+  return split.price ? split : splitInnerPrice(split.text);
+}
+
+/** Like `splitPrice`, for a page that prints prices as bare numbers: the last number is one. */
+export function splitBarePrice(line: string): PricedText {
+  return splitAtFirstPrice(line, (_kind, index, kinds) => index === kinds.lastIndexOf('number'));
 }

@@ -1,0 +1,124 @@
+import { joinFrames } from '../recognizedPage';
+import {
+  areAligned,
+  compareBoxes,
+  isLeftOf,
+  measureVerticalOffset,
+  overlapsHorizontally,
+} from './box';
+import { findStrength, findVintage } from './figures';
+import { findNeighbors, findRightNeighbor } from './neighbors';
+import { splitBarePrice } from './price';
+import type { Fragment, PageFragments } from './readFragments';
+import { computeMedian, findMinimum } from './arrays';
+
+import { isLarger } from './typography';
+
+/** A figure and the nearest text in each direction. */
+interface Surroundings {
+  figure: Fragment;
+  left?: Fragment;
+  right?: Fragment;
+  above?: Fragment;
+}
+
+/** In line heights. A price may be centered between a name and its description. */
+const MAX_PRICE_OFFSET = 0.9;
+const MAX_OFFSET_BELOW_TEXT = 2.5;
+const MIN_NAME_TO_PRICE_WIDTH = 3;
+const MIN_BIN_COUNT = 2;
+const BIN_GAP_TOLERANCE = 1.5;
+const BIN_NUMBER = /^(?:#|\p{L})?\d{1,5}[.)]?$/u;
+
+function findLeftText(figure: Fragment, texts: Fragment[]): Fragment | undefined {
+  const candidates = texts.filter(
+    (text) => isLeftOf(text, figure) && measureVerticalOffset(text, figure) <= MAX_PRICE_OFFSET,
+  );
+  const nearest = findMinimum(candidates, (text) => figure.left - text.right);
+  const column = candidates.filter((text) => nearest && overlapsHorizontally(text, nearest));
+  return findMinimum(column, (text) => Math.abs(text.centerY - figure.centerY));
+}
+
+function findTextAbove(figure: Fragment, texts: Fragment[]): Fragment | undefined {
+  return texts.findLast(
+    (text) =>
+      text.centerY < figure.centerY &&
+      overlapsHorizontally(text, figure) &&
+      measureVerticalOffset(text, figure) <= MAX_OFFSET_BELOW_TEXT,
+  );
+}
+
+function findSurroundings({ texts, figures }: PageFragments): Surroundings[] {
+  const figureSet = new Set(figures);
+  const fragments = [...texts, ...figures].sort(compareBoxes);
+  return fragments.flatMap((figure, index) => {
+    if (!figureSet.has(figure)) return [];
+    const nearbyTexts = findNeighbors(fragments, index).filter(
+      (fragment) => !figureSet.has(fragment),
+    );
+    return {
+      figure,
+      left: findLeftText(figure, nearbyTexts),
+      right: findRightNeighbor(figure, nearbyTexts),
+      above: findTextAbove(figure, nearbyTexts),
+    };
+  });
+}
+
+/**
+ * A number between two columns may be the left one's price or the right one's bin number. Only the
+ * first column is unambiguous, so it sets the largest gap between a leading number and its text.
+ */
+function measureMaxLeadingGap(surroundings: Surroundings[]): number {
+  const gaps = surroundings.flatMap(({ figure, left, right }) =>
+    right && !left && BIN_NUMBER.test(figure.text) ? [right.left - figure.right] : [],
+  );
+  return gaps.length < MIN_BIN_COUNT ? -Infinity : BIN_GAP_TOLERANCE * (computeMedian(gaps) ?? 0);
+}
+
+/** A price belongs to the text on its left, unless it stands under a name in a later column. */
+function findOwner(figure: Fragment, left?: Fragment, above?: Fragment): Fragment | undefined {
+  if (!left || !above) return left ?? above;
+  const isColumnHeader = above.frame.width < MIN_NAME_TO_PRICE_WIDTH * figure.frame.width;
+  const isUnderName =
+    !above.price && !isColumnHeader && !isLarger(above, left) && areAligned(above, figure);
+  return isUnderName && !overlapsHorizontally(left, above) ? above : left;
+}
+
+function addLeadingFigure(text: Fragment, figure: Fragment): Fragment {
+  return {
+    ...text,
+    hasMarker: BIN_NUMBER.test(figure.text) && !findVintage(figure.text),
+    price: text.price ?? figure.price,
+    vintage: findVintage(figure.text) ?? text.vintage,
+  };
+}
+
+function addTrailingFigure(text: Fragment, figure: Fragment): Fragment {
+  const prices = [text.price, figure.price ?? splitBarePrice(figure.text).price];
+  return {
+    ...text,
+    price: prices.filter(Boolean).join(' / ') || undefined,
+    vintage: text.vintage ?? findVintage(figure.text),
+    strength: text.strength ?? findStrength(figure.text)?.text,
+    frame: joinFrames(text.frame, figure.frame),
+  };
+}
+
+/** Gives each price, vintage, strength and bin number that stands alone to the text it is for. */
+export function attachFigures(fragments: PageFragments): Fragment[] {
+  const surroundings = findSurroundings(fragments);
+  const maxLeadingGap = measureMaxLeadingGap(surroundings);
+  const updatedTexts = new Map<Fragment, Fragment>();
+  const getUpdated = (text: Fragment): Fragment => updatedTexts.get(text) ?? text;
+
+  surroundings.sort((first, second) => first.figure.left - second.figure.left);
+  for (const { figure, left, right, above } of surroundings) {
+    const isBin =
+      right && BIN_NUMBER.test(figure.text) && right.left - figure.right <= maxLeadingGap;
+    const owner = isBin ? undefined : findOwner(figure, left, above);
+    if (owner) updatedTexts.set(owner, addTrailingFigure(getUpdated(owner), figure));
+    else if (right) updatedTexts.set(right, addLeadingFigure(getUpdated(right), figure));
+  }
+  return fragments.texts.map(getUpdated);
+}

@@ -1,0 +1,94 @@
+import { joinFrames } from '../recognizedPage';
+import { computeShare } from './arrays';
+import type { Cell, Row } from './buildRows';
+import { findStrength, findVintage } from './figures';
+import type { Block } from './groupRows';
+import { joinDetail, type MenuEntry, type ParsedMenuPage } from './menuEntry';
+import { scopeHeadings, type Headings } from './scopeHeadings';
+import { selectDrinks } from './selectDrinks';
+import { splitBrandList } from './splitBrandList';
+import { haveSameTypography } from './typography';
+import { endsInConnective } from './wording';
+
+/** A producer and a name. Further cells of a table are context. */
+const MAX_NAME_CELL_COUNT = 2;
+
+/** The share of first rows like "Pinot Noir" from which the second rows hold the names. */
+const MIN_GENERIC_SHARE = 0.3;
+const MIN_NAME_LENGTH = 3;
+const TRAILING_SEPARATOR = /[\s,;:(|•·©~–—-]{1,6}$/;
+
+/** Returns the rows of `block` that spell the drink's name, in order. */
+function selectNameRows({ rows: [firstRow, secondRow] }: Block, leadsWithTypes: boolean): Row[] {
+  if (!secondRow || secondRow.isProse) return [firstRow];
+  const isWrapped =
+    endsInConnective(firstRow.text) ||
+    (secondRow.price !== undefined && haveSameTypography(firstRow, secondRow));
+  const startsWithType = firstRow.isGeneric || (leadsWithTypes && firstRow.hasTerm);
+  return isWrapped || (startsWithType && !secondRow.isGeneric) ? [firstRow, secondRow] : [firstRow];
+}
+
+function selectNameCells({ cells }: Row): Cell[] {
+  const ownCells = cells.filter((cell) => !cell.isGeneric && !cell.isProse);
+  const namingCells = ownCells.slice(0, MAX_NAME_CELL_COUNT);
+  return cells.filter(
+    (cell, index) => index === 0 || namingCells.includes(cell) || (cell.isGeneric && cell.hasGrape),
+  );
+}
+
+/** Splits "Resin · 9.1% · Double IPA" before its strength. */
+function splitAtStrength(text: string): { name: string; remainder?: string } {
+  const index = findStrength(text)?.index ?? 0;
+  if (index < MIN_NAME_LENGTH) return { name: text.replace(TRAILING_SEPARATOR, '') || text };
+  const bracketIndex = text.lastIndexOf('(', index);
+  const isBracketed =
+    bracketIndex >= MIN_NAME_LENGTH && bracketIndex > text.lastIndexOf(')', index);
+  const nameLength = isBracketed ? bracketIndex : index;
+  return {
+    name: text.slice(0, nameLength).replace(TRAILING_SEPARATOR, '') || text,
+    remainder: text.slice(nameLength),
+  };
+}
+
+function composeEntry(block: Block, nameRows: Row[], headings: Headings): MenuEntry {
+  const { rows, price = headings.price } = block;
+  const cells = rows.flatMap((row) => row.cells);
+  const nameCells = nameRows.flatMap(selectNameCells);
+  const { name, remainder } = splitAtStrength(nameCells.map((cell) => cell.text).join(' '));
+  const vintage = cells
+    .map((cell) => cell.vintage ?? (cell.isProse ? undefined : findVintage(cell.text)))
+    .find(Boolean);
+  // A description names flavors that are also styles (ruby, rose, port), so it is a last resort.
+  const needsDescription = !cells.some((cell) => cell.hasTerm && !cell.isProse);
+  const context = cells.flatMap((cell) => [
+    nameCells.includes(cell) || (cell.isProse && !needsDescription) ? undefined : cell.text,
+    needsDescription ? cell.description : undefined,
+    cell.strength,
+  ]);
+  return {
+    text: [headings.producer, name, findVintage(name) ? undefined : vintage]
+      .filter(Boolean)
+      .join(' '),
+    detail: joinDetail([remainder, ...context, ...headings.titles]),
+    price,
+    frame: rows.map((row) => row.frame).reduce(joinFrames),
+  };
+}
+
+/** Writes one entry per block that is a drink, and lists the rows that no entry's text includes. */
+export function composeEntries(blocks: Block[]): ParsedMenuPage {
+  const drinks = selectDrinks(blocks);
+  const leadsWithTypes = computeShare(drinks, ({ rows }) => rows[0].isGeneric) >= MIN_GENERIC_SHARE;
+  const namedRows = new Set<Row>();
+  const entries = scopeHeadings(blocks, new Set(drinks)).flatMap(({ block, headings }) => {
+    const nameRows = selectNameRows(block, leadsWithTypes);
+    for (const row of nameRows) namedRows.add(row);
+    const entry = composeEntry(block, nameRows, headings);
+    return splitBrandList(entry.text).map((text) => ({ ...entry, text }));
+  });
+  const omittedLines = blocks
+    .flatMap((block) => block.rows)
+    .filter((row) => !namedRows.has(row) && !row.isSectionTitle)
+    .map(({ text, frame }) => ({ text, frame }));
+  return { entries, omittedLines };
+}

@@ -1,0 +1,79 @@
+import { findMinimum, splitWhere } from './arrays';
+import { compareBoxes, getCenterX, measureVerticalOffset, sharesBaseline } from './box';
+import type { Row } from './buildRows';
+import { findNeighbors } from './neighbors';
+
+export interface OrderedRow extends Row {
+  /** The distance between centers to the previous row; infinite at the top of a column. */
+  pitchAbove: number;
+  /** The same to the next row; infinite at the bottom of a column. */
+  pitchBelow: number;
+}
+
+/** In line heights. The lines of neighboring columns need not share baselines. */
+const MAX_SIDE_BY_SIDE_OFFSET = 1.5;
+/** Each level halves the columns, or splits off one of them. */
+const MAX_SPLIT_DEPTH = 6;
+
+/** Maps each row that has another beside it on the right to the nearest such row. */
+function pairAdjacentRows(rows: Row[]): Map<Row, Row> {
+  const pairs = new Map<Row, Row>();
+  for (const [index, row] of rows.entries()) {
+    const candidates = findNeighbors(rows, index).filter(
+      (other) =>
+        other.left > row.right && measureVerticalOffset(row, other) <= MAX_SIDE_BY_SIDE_OFFSET,
+    );
+    const nearest = findMinimum(candidates, (other) => other.left);
+    if (nearest) pairs.set(row, nearest);
+  }
+  return pairs;
+}
+
+/** Returns the x position that separates the most pairs and runs through the fewest rows. */
+function findGutter(pairs: Map<Row, Row>): number | undefined {
+  const events = [...pairs].flatMap(([left, right]) => [
+    { x: left.right, change: 1 },
+    { x: right.left, change: -1 },
+  ]);
+  events.sort((first, second) => first.x - second.x);
+  let gutter: number | undefined;
+  let pairCount = 0;
+  let maxPairCount = 0;
+  for (const { x, change } of events) {
+    if (pairCount > maxPairCount) [gutter, maxPairCount] = [x, pairCount];
+    pairCount += change;
+  }
+  return gutter;
+}
+
+/** `rows` are sorted from top to bottom. A row across the gutter divides the page into bands. */
+function sortByColumn(rows: Row[], depth: number): Row[] {
+  const pairs = pairAdjacentRows(rows);
+  const gutter = findGutter(pairs);
+  if (gutter === undefined || depth === MAX_SPLIT_DEPTH) return rows;
+  const pairedRows = new Set([...pairs].flat());
+  const spansGutter = (row: Row): boolean =>
+    row.left < gutter - row.height && row.right > gutter && !pairedRows.has(row);
+  const bands = splitWhere(rows, (previous, row) => spansGutter(previous) || spansGutter(row));
+  return bands.flatMap((band) => {
+    const leftRows = band.filter((row) => getCenterX(row) < gutter);
+    const rightRows = band.filter((row) => getCenterX(row) >= gutter);
+    return [...sortByColumn(leftRows, depth + 1), ...sortByColumn(rightRows, depth + 1)];
+  });
+}
+
+function measurePitch(upper: Row | undefined, lower: Row | undefined): number {
+  return upper && lower && lower.centerY > upper.centerY && !sharesBaseline(upper, lower)
+    ? lower.centerY - upper.centerY
+    : Infinity;
+}
+
+/** Puts `rows` in reading order: each column from top to bottom, and columns from left to right. */
+export function orderRows(rows: Row[]): OrderedRow[] {
+  const sortedRows = sortByColumn([...rows].sort(compareBoxes), 0);
+  return sortedRows.map((row, index) => ({
+    ...row,
+    pitchAbove: measurePitch(sortedRows[index - 1], row),
+    pitchBelow: measurePitch(row, sortedRows[index + 1]),
+  }));
+}

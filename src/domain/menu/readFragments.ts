@@ -1,0 +1,89 @@
+import { joinFrames } from '../recognizedPage';
+import { areAligned, measureVerticalOffset } from './box';
+import { isServing } from './figures';
+import { chainBaselines } from './neighbors';
+import { splitPrice } from './price';
+import { computeMedian } from './arrays';
+import type { StraightLine } from './straightenLines';
+
+/** A run of text on one line of the page, with the figures that belong to it. */
+export interface Fragment extends StraightLine {
+  price?: string;
+  vintage?: string;
+  strength?: string;
+  /** A bin number, tap number or bullet precedes the text. */
+  hasMarker?: boolean;
+}
+
+export interface PageFragments {
+  /** Fragments with words. */
+  texts: Fragment[];
+  /** Fragments without words: prices, bin numbers, vintages and strengths. */
+  figures: Fragment[];
+}
+
+const MIN_LETTER_COUNT = 3;
+/** As a share of the page's median line height. OCR reads rules and dot leaders as flat words. */
+const MIN_RELATIVE_HEIGHT = 0.4;
+/** In line heights. */
+const MAX_WORD_GAP = 0.7;
+const MAX_BRIDGED_GAP = 8;
+const MAX_BRIDGE_OFFSET = 2;
+const LETTER = /\p{L}/gu;
+const FIGURE_WORD = /^\W{0,2}(?:\d|(?:abv|ibus?|n\.?v|eur|usd|chf)\b)/i;
+const BULLET = /^[•▪●■►] ?/;
+
+function countLetters(text: string): number {
+  const words = text.split(' ').filter((word) => !FIGURE_WORD.test(word) && !isServing(word));
+  return words.join('').match(LETTER)?.length ?? 0;
+}
+
+/**
+ * True if OCR broke one printed line into `left` and `right`: the gap is a space between words, or
+ * a neighboring line of the same column runs across it.
+ */
+function isBrokenLine(left: Fragment, right: Fragment, neighbors: Fragment[]): boolean {
+  const gap = (right.left - left.right) / Math.min(left.height, right.height);
+  if (left.price !== undefined || gap > MAX_BRIDGED_GAP) return false;
+  if (gap <= MAX_WORD_GAP) return true;
+  const startsColumn =
+    neighbors.filter((other) => Math.abs(other.left - right.left) < right.height / 2).length > 2;
+  const bridgesGap = (other: Fragment): boolean =>
+    other.left < left.right &&
+    other.right > right.left &&
+    areAligned(other, left) &&
+    measureVerticalOffset(other, left) <= MAX_BRIDGE_OFFSET;
+  return !startsColumn && neighbors.some(bridgesGap);
+}
+
+function joinPieces(left: Fragment, right: Fragment): Fragment {
+  return {
+    ...left,
+    text: `${left.text} ${right.text}`,
+    right: right.right,
+    price: right.price,
+    frame: joinFrames(left.frame, right.frame),
+  };
+}
+
+/** Separates text from figures, drops OCR noise, and rejoins the lines that OCR broke. */
+export function readFragments(
+  lines: StraightLine[],
+  isKnownDrinkName: (text: string) => boolean,
+): PageFragments {
+  const minHeight = MIN_RELATIVE_HEIGHT * (computeMedian(lines.map((line) => line.height)) ?? 0);
+  const texts: Fragment[] = [];
+  const figures: Fragment[] = [];
+  for (const line of lines) {
+    if (line.height < minHeight) continue;
+    const { text, price } = splitPrice(line.text.replace(BULLET, ''));
+    const fragment = { ...line, text, price };
+    if (countLetters(text) >= MIN_LETTER_COUNT || (text !== '' && isKnownDrinkName(text))) {
+      texts.push({ ...fragment, hasMarker: BULLET.test(line.text) });
+    } else if (/\d|\bN\.?V\b/.test(line.text)) {
+      figures.push(fragment);
+    }
+  }
+  const wholeLines = chainBaselines(texts, isBrokenLine).map((pieces) => pieces.reduce(joinPieces));
+  return { texts: wholeLines, figures };
+}

@@ -1,0 +1,68 @@
+import type { Cell, Row } from './buildRows';
+import type { Block } from './groupRows';
+import { isMoreProminent } from './typography';
+
+export interface Headings {
+  /** The nearest heading, on a page that groups its drinks by producer. */
+  producer?: string;
+  /** The other headings, from the nearest outward. */
+  titles: string[];
+  /** The price that the nearest heading gives for all its drinks. */
+  price?: string;
+}
+
+const MAX_HEADING_DEPTH = 4;
+/** Themes such as "Crisp and Bright" are few and have many drinks each; producers are the reverse. */
+const MIN_PRODUCER_COUNT = 4;
+const MAX_DRINKS_PER_PRODUCER = 3;
+
+/** The header row of a table says nothing of its drinks, except in a cell like "Red Wines". */
+function selectTitleCells({ cells, isSectionTitle }: Row): Cell[] {
+  return isSectionTitle && cells.length > 1 ? cells.filter((cell) => cell.hasTerm) : cells;
+}
+
+/** Returns the headings in force after `heading`, nearest first. It ends those of its own rank. */
+function openHeading(heading: Row, openHeadings: Row[], followsHeading: boolean): Row[] {
+  const outerHeadings = openHeadings.filter(
+    (outer, index) =>
+      (outer.isGeneric || outer.hasTerm) &&
+      (isMoreProminent(outer, heading) || (followsHeading && index === 0)),
+  );
+  return [heading, ...outerHeadings].slice(0, MAX_HEADING_DEPTH);
+}
+
+/** Pairs each of `drinks` with the headings above it in `blocks`. */
+export function scopeHeadings(
+  blocks: Block[],
+  drinks: Set<Block>,
+): { block: Block; headings: Headings }[] {
+  const producerCount = blocks.filter((block, index) => {
+    const next = blocks[index + 1];
+    return block.role === 'heading' && !block.rows[0].isGeneric && next && drinks.has(next);
+  }).length;
+  const isGroupedByProducer =
+    producerCount >= MIN_PRODUCER_COUNT && drinks.size <= MAX_DRINKS_PER_PRODUCER * producerCount;
+
+  let openHeadings: Row[] = [];
+  return blocks.flatMap((block, index) => {
+    if (block.role === 'heading') {
+      openHeadings = openHeading(
+        block.rows[0],
+        openHeadings,
+        blocks[index - 1]?.role === 'heading',
+      );
+    }
+    if (!drinks.has(block)) return [];
+    const [nearest] = openHeadings;
+    const producer = isGroupedByProducer && !nearest?.isGeneric ? nearest?.cells[0] : undefined;
+    const titles = openHeadings.flatMap(selectTitleCells).filter((cell) => cell !== producer);
+    return {
+      block,
+      headings: {
+        producer: producer?.text,
+        price: nearest?.price,
+        titles: titles.map((cell) => cell.text),
+      },
+    };
+  });
+}

@@ -1,0 +1,56 @@
+import { holdsForMost, sliceWindow } from './arrays';
+import { areAligned } from './box';
+import type { Block } from './groupRows';
+import { haveSameSize, haveSameTypography } from './typography';
+
+const BLOCK_WINDOW_RADIUS = 8;
+/** With fewer blocks, the page has no pattern that a block could depart from. */
+const MIN_PATTERN_COUNT = 4;
+
+function hasDrinkWording(block: Block): boolean {
+  return block.rows.some((row) => row.hasTerm || row.isDated);
+}
+
+/** Among priced drinks, a block without a price needs their look, or the words of a drink. */
+function fitsPricedBlocks(block: Block, pricedBlocks: Block[]): boolean {
+  const [row, secondRow] = block.rows;
+  const isLookAlike = ({ rows: [other] }: Block): boolean =>
+    areAligned(row, other) && haveSameTypography(row, other);
+  if (!hasDrinkWording(block)) return holdsForMost(pricedBlocks, isLookAlike);
+  if (row.isGeneric && !row.isDated && !secondRow) {
+    return (
+      holdsForMost(pricedBlocks, isLookAlike) && pricedBlocks.some(({ rows }) => rows[0].isGeneric)
+    );
+  }
+  return row.hasBrand || secondRow?.isProse === false || pricedBlocks.some(isLookAlike);
+}
+
+/** Without prices, only a block that has no look-alike is left out: a logo or a footer. */
+function fitsUnpricedBlocks(block: Block, others: Block[]): boolean {
+  const [row] = block.rows;
+  return (
+    others.length < MIN_PATTERN_COUNT ||
+    hasDrinkWording(block) ||
+    others.some(({ rows: [other] }) => areAligned(row, other) && haveSameSize(row, other))
+  );
+}
+
+function isDrink(block: Block, index: number, candidates: Block[]): boolean {
+  if (block.price && !block.rows[0].isProse) return true;
+  const others = sliceWindow(candidates, index, BLOCK_WINDOW_RADIUS).filter(
+    (other) => other !== block,
+  );
+  const isPriced = (other: Block): boolean => other.price !== undefined;
+  return holdsForMost(others, isPriced)
+    ? fitsPricedBlocks(block, others.filter(isPriced))
+    : fitsUnpricedBlocks(block, others);
+}
+
+/** Returns the blocks that have a price or look like the drinks around them. */
+export function selectDrinks(blocks: Block[]): Block[] {
+  return blocks
+    .filter(
+      ({ role, price, rows }) => role !== 'heading' && (price !== undefined || !rows[0].isProse),
+    )
+    .filter(isDrink);
+}
