@@ -1,4 +1,5 @@
 import type { ComponentType, PropsWithChildren } from 'react';
+import type { SwitchProps } from 'react-native';
 import type { Clock } from './clock';
 import type { Database } from './database';
 import type { DatePickerProps } from './datePicker';
@@ -29,6 +30,8 @@ export interface Services {
   /** Provides the contexts of react-native-safe-area-context. */
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   sharing: Sharing;
+  /** The system's switch. */
+  Switch: ComponentType<SwitchProps>;
   systemSettings: SystemSettings;
   textRecognizer: TextRecognizer;
 }

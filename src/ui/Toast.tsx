@@ -1,0 +1,100 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../services/useServices';
+import { FLOATING_SHADOW } from './colors';
+import { layout } from './layout';
+import { Text } from './Text';
+import { CARD_RADIUS, GUTTER, MIN_TOUCH_SIZE, useColors } from './theme';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+import { WindowOverlay } from './WindowOverlay';
+
+const TOAST_DURATION_MS = 5000;
+/** Clears the tab bar and a bottom bar. */
+const BOTTOM_OFFSET = 80;
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const ToastContext = createContext<((toast: Toast) => void) | undefined>(undefined);
+
+/** Returns a function that shows a toast in place of the current one. */
+export function useToast(): (toast: Toast) => void {
+  const showToast = use(ToastContext);
+  if (showToast === undefined) throw new Error('useToast was called outside ToastProvider');
+  return showToast;
+}
+
+function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): ReactElement {
+  const colors = useColors();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottom = Math.max(useSafeAreaInsets().bottom, GUTTER, keyboardHeight) + BOTTOM_OFFSET;
+  const { message, action } = toast;
+  useAnnouncement(message);
+  return (
+    <View style={[layout.row, styles.toast, { bottom, backgroundColor: colors.deepBurgundy }]}>
+      <Text variant="callout" color="onDark" numberOfLines={3} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          accessibilityLabel={action.label}
+          onPress={() => {
+            onClose();
+            action.onPress();
+          }}
+          style={[layout.center, styles.action]}
+        >
+          <Text variant="bodyStrong" color="onDark">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const { clock } = useServices();
+  const [toast, setToast] = useState<Toast>();
+
+  useEffect(() => {
+    if (toast) return clock.startTimer(() => setToast(undefined), TOAST_DURATION_MS);
+  }, [clock, toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <WindowOverlay key={toast.message} isModal={false}>
+          <ToastView toast={toast} onClose={() => setToast(undefined)} />
+        </WindowOverlay>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    paddingHorizontal: GUTTER,
+    borderRadius: CARD_RADIUS,
+    boxShadow: FLOATING_SHADOW,
+    pointerEvents: 'auto',
+  },
+  message: { flex: 1, marginVertical: 16 },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+});

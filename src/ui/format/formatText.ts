@@ -1,0 +1,16 @@
+import { MAX_RATING } from '../../domain/moment';
+
+/** Returns "1 moment" or "1,200 moments". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts that are present. */
+export function joinParts(parts: (string | false | undefined)[], separator = ' · '): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+/** Returns `rating` as VoiceOver speaks it. */
+export function describeRating(rating: number | undefined): string {
+  return rating ? `${rating.toLocaleString()} of ${MAX_RATING} stars` : 'Not rated';
+}

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { GUTTER } from './theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  center: { alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  /** The content container of a scrolling screen. */
+  content: { paddingHorizontal: GUTTER, gap: 16 },
+});
