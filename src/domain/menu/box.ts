@@ -1,5 +1,3 @@
-import { findMinimum } from './arrays';
-
 /** The position of one line of text after the page's skew is removed, in pixels. */
 export interface Box {
   left: number;
@@ -13,11 +11,6 @@ const ALIGNMENT_TOLERANCE = 0.8;
 const BASELINE_TOLERANCE = 0.5;
 /** Perspective makes the columns of a photo lean, by up to this many pixels per pixel of height. */
 const MAX_COLUMN_LEAN = 0.04;
-const ALIGNMENT_AXES: ((box: Box) => number)[] = [
-  (box) => box.left,
-  getCenterX,
-  (box) => box.right,
-];
 
 export function getCenterX(box: Box): number {
   return (box.left + box.right) / 2;
@@ -46,22 +39,15 @@ export function sharesBaseline(first: Box, second: Box): boolean {
   return measureVerticalOffset(first, second) <= BASELINE_TOLERANCE;
 }
 
-function isAlignedOn(getX: (box: Box) => number, first: Box, second: Box): boolean {
+/** True if the left edges, the centers or the right edges of the boxes line up. */
+export function areAligned(first: Box, second: Box): boolean {
+  const offset = Math.min(
+    Math.abs(first.left - second.left),
+    Math.abs(getCenterX(first) - getCenterX(second)),
+    Math.abs(first.right - second.right),
+  );
   const tolerance =
     ALIGNMENT_TOLERANCE * Math.min(first.height, second.height) +
     MAX_COLUMN_LEAN * Math.abs(first.centerY - second.centerY);
-  return Math.abs(getX(first) - getX(second)) <= tolerance;
-}
-
-/** True if the left edges, the centers or the right edges of the boxes line up. */
-export function areAligned(first: Box, second: Box): boolean {
-  return ALIGNMENT_AXES.some((getX) => isAlignedOn(getX, first, second));
-}
-
-/** Returns the largest group of `neighbors` that line up with `box` on one axis. */
-export function findColumn<T extends Box>(box: Box, neighbors: T[]): T[] {
-  const columns = ALIGNMENT_AXES.map((getX) =>
-    neighbors.filter((other) => isAlignedOn(getX, box, other)),
-  );
-  return findMinimum(columns, (column) => -column.length) ?? [];
+  return offset <= tolerance;
 }

@@ -1,90 +1,96 @@
 import { joinFrames } from '../recognizedPage';
-import { findColumn } from './box';
-import { findStrength, findVintage } from './figures';
-import { chainBaselines, findNeighbors } from './neighbors';
-import type { Fragment } from './readFragments';
-import { computeShare, splitWhere } from './arrays';
+import { computeShare, sliceWindow, splitWhere } from './arrays';
+import type { Cell } from './describeCells';
+import { chainBaselines } from './neighbors';
 import { isLarger } from './typography';
-import { analyzeWording, splitDescription, type Wording } from './wording';
 
-export interface Cell extends Fragment, Wording {
-  /** The tasting note that followed the name on the same line. */
-  description?: string;
-  hasStrength: boolean;
-  /** Has a vintage or a strength, which a drink states once. */
-  isDated: boolean;
-}
-
-/** One line of one column. In a table, its text is that of all its cells. */
+/** One line of one list. In a table, its text is that of all its cells. */
 export interface Row extends Cell {
   cells: Cell[];
 }
 
-/** What most cells of a column hold. A `note` is set smaller than the cell on its left. */
-type ColumnKind = 'priced' | 'generic' | 'dated' | 'note' | 'plain';
+/** What a table's column can hold besides names. A `note` is secondary to the cell on its left. */
+const COLUMN_KINDS = ['generic', 'dated', 'note'] as const;
+type ColumnKind = (typeof COLUMN_KINDS)[number];
 
-/** Low enough for entries of four lines with one price. */
-const MIN_PRICED_SHARE = 0.2;
-/** High enough to exclude a list whose every second line is a style or a region. */
-const MIN_KIND_SHARE = 0.65;
+/** A cell, and the share of each kind of cell in its column. */
+interface ProfiledCell {
+  cell: Cell;
+  shares: Record<ColumnKind | 'priced', number>;
+}
+
+const COLUMN_WINDOW_RADIUS = 48;
+/** By how much a column's share of one kind must exceed another column's to set it apart. */
+const MIN_KIND_CONTRAST = 0.4;
+/** A column with this fraction of the prices of the columns on its right has prices of its own. */
+const MIN_RELATIVE_PRICE_SHARE = 0.35;
+/** Low enough for a table whose rows have three lines and one price. */
+const MIN_PRICED_TABLE_SHARE = 0.25;
 const MIN_TABLE_ROW_COUNT = 2;
-const MAX_LOWERCASE_SHARE = 0.7;
+const MAX_TABLE_COLUMN_COUNT = 8;
 
-function describeCells(fragments: Fragment[]): Cell[] {
-  const isPageCased =
-    computeShare(fragments, ({ text }) => text === text.toLowerCase()) < MAX_LOWERCASE_SHARE;
-  return fragments.map((fragment) => {
-    const { text, description } = splitDescription(fragment.text, isPageCased);
-    const hasStrength = Boolean(fragment.strength ?? findStrength(text));
-    const isDated = hasStrength || Boolean(fragment.vintage ?? findVintage(text));
-    return {
-      ...fragment,
-      ...analyzeWording(text, isPageCased),
-      text,
-      description,
-      hasStrength,
-      isDated,
-    };
-  });
-}
-
-function classifyColumn(column: Cell[], leftCells: Map<Cell, Cell | undefined>): ColumnKind {
-  const isNote = (cell: Cell): boolean => {
-    const leftCell = leftCells.get(cell);
-    return (
-      leftCell !== undefined && (isLarger(leftCell, cell) || (cell.isProse && !leftCell.isProse))
-    );
-  };
-  if (computeShare(column, (cell) => cell.price !== undefined) >= MIN_PRICED_SHARE) return 'priced';
-  if (column.length < MIN_TABLE_ROW_COUNT) return 'plain';
-  if (computeShare(column, (cell) => cell.isGeneric) >= MIN_KIND_SHARE) return 'generic';
-  if (computeShare(column, (cell) => cell.isDated) >= MIN_KIND_SHARE) return 'dated';
-  return computeShare(column, isNote) >= MIN_KIND_SHARE ? 'note' : 'plain';
-}
-
-/** Returns the length of the shortest pattern that `kinds` repeats. */
-function findPeriod(kinds: (ColumnKind | undefined)[]): number {
-  const repeatsEvery = (period: number): boolean =>
-    kinds.length % period === 0 && kinds.every((kind, index) => kind === kinds[index % period]);
-  return kinds.findIndex((_, index) => repeatsEvery(index + 1)) + 1;
-}
-
-/**
- * Splits one baseline into rows. A price ends a row. Otherwise, columns of the same kind are lists
- * side by side, and columns of different kinds are the cells of a table.
- */
-function splitChain(chain: Cell[], kinds: Map<Cell, ColumnKind>): Cell[][] {
-  const runs = splitWhere(
-    chain,
-    (previous) => previous.price !== undefined || kinds.get(previous) === 'priced',
+function sharesColumn(cell: Cell, other: Cell | undefined): boolean {
+  return (
+    other !== undefined &&
+    cell.left < (other.figuresRight ?? other.right) &&
+    other.left < (cell.figuresRight ?? cell.right)
   );
-  return runs.flatMap((run) => {
-    const runKinds = run.map((cell) => kinds.get(cell));
-    // A vintage or strength ends a name, so plain names after it are another list.
-    const isTable = runKinds.includes('generic') || runKinds.at(-1) !== 'plain';
-    const period = isTable ? findPeriod(runKinds) : 1;
-    return splitWhere(run, (_previous, _cell, index) => index % period === 0);
+}
+
+function isNote(cell: Cell, leftCell: Cell | undefined): boolean {
+  return (
+    leftCell !== undefined && (isLarger(leftCell, cell) || (cell.isProse && !leftCell.isProse))
+  );
+}
+
+function profileChain(chain: Cell[], nearbyCells: Cell[], notes: Set<Cell>): ProfiledCell[] {
+  return chain.map((cell, index) => {
+    const column = nearbyCells.filter(
+      (other) =>
+        sharesColumn(other, cell) &&
+        !sharesColumn(other, chain[index - 1]) &&
+        !sharesColumn(other, chain[index + 1]),
+    );
+    const tableColumn = column.length < MIN_TABLE_ROW_COUNT ? [] : column;
+    const shares = {
+      priced: computeShare(column, (other) => other.price !== undefined),
+      generic: computeShare(tableColumn, (other) => other.isGeneric),
+      dated: computeShare(tableColumn, (other) => other.isDated),
+      note: computeShare(tableColumn, (other) => notes.has(other)),
+    };
+    return { cell, shares };
   });
+}
+
+function splitAfterPrices(chain: ProfiledCell[]): ProfiledCell[][] {
+  return splitWhere(chain, ({ cell, shares }, _next, index) => {
+    const laterShares = chain
+      .slice(index, index + MAX_TABLE_COLUMN_COUNT)
+      .map((later) => later.shares.priced);
+    return (
+      cell.price !== undefined ||
+      shares.priced > MIN_RELATIVE_PRICE_SHARE * Math.max(...laterShares)
+    );
+  });
+}
+
+/** Returns the length of the shortest pattern that `items` repeats. */
+function findPeriod<T>(items: T[]): number {
+  const repeatsEvery = (period: number): boolean =>
+    items.length % period === 0 && items.every((item, index) => item === items[index % period]);
+  return items.findIndex((_, index) => repeatsEvery(index + 1)) + 1;
+}
+
+/** Counts the cells per row: all of `run` in a table, and one in lists that stand side by side. */
+function countCellsPerRow(run: ProfiledCell[]): number {
+  if ((run.at(-1)?.shares.priced ?? 0) >= MIN_PRICED_TABLE_SHARE) return run.length;
+  const minShares = COLUMN_KINDS.map((kind) => Math.min(...run.map(({ shares }) => shares[kind])));
+  const kinds = run.map(({ shares }) =>
+    COLUMN_KINDS.find((kind, index) => shares[kind] - (minShares[index] ?? 0) >= MIN_KIND_CONTRAST),
+  );
+  // A vintage or a strength ends a name, so plain names after it are another list.
+  const isTable = kinds.includes('generic') || kinds.at(-1) !== undefined;
+  return isTable ? findPeriod(kinds) : 1;
 }
 
 function joinCells(cells: Cell[]): Row {
@@ -94,30 +100,37 @@ function joinCells(cells: Cell[]): Row {
     right: cell.right,
     frame: joinFrames(joined.frame, cell.frame),
     price: cell.price,
-    vintage: joined.vintage ?? cell.vintage,
-    strength: joined.strength ?? cell.strength,
     hasTerm: joined.hasTerm || cell.hasTerm,
-    isGeneric: joined.isGeneric && cell.isGeneric,
-    isSectionTitle:
-      (joined.isSectionTitle && cell.isGeneric) || (joined.isGeneric && cell.isSectionTitle),
     hasStrength: joined.hasStrength || cell.hasStrength,
     isDated: joined.isDated || cell.isDated,
+    isGeneric: joined.isGeneric && cell.isGeneric,
   }));
-  return { ...row, cells };
+  return {
+    ...row,
+    cells,
+    isSectionTitle: row.isGeneric && cells.some((cell) => cell.isSectionTitle),
+  };
 }
 
-/** Joins the cells of each table row, and leaves lists that stand side by side apart. */
-export function buildRows(fragments: Fragment[]): Row[] {
-  const cells = describeCells(fragments);
+/**
+ * Joins the cells of each table row, and leaves lists that stand side by side apart. A column with
+ * prices ends a row. Between prices, columns that hold different kinds of text are a table.
+ */
+export function buildRows(cells: Cell[]): Row[] {
   const chains = chainBaselines(cells);
-  const leftCells = new Map(
-    chains.flatMap((chain) => chain.map((cell, index) => [cell, chain[index - 1]] as const)),
+  const cellIndexes = new Map<Cell | undefined, number>(cells.map((cell, index) => [cell, index]));
+  const notes = new Set(
+    chains.flatMap((chain) => chain.filter((cell, index) => isNote(cell, chain[index - 1]))),
   );
-  const kinds = new Map(
-    cells.map((cell, index) => {
-      const column = findColumn(cell, findNeighbors(cells, index));
-      return [cell, classifyColumn(column, leftCells)];
-    }),
-  );
-  return chains.flatMap((chain) => splitChain(chain, kinds)).map(joinCells);
+  return chains.flatMap((chain) => {
+    if (chain.length === 1) return joinCells(chain);
+    const nearbyCells = sliceWindow(cells, cellIndexes.get(chain[0]) ?? 0, COLUMN_WINDOW_RADIUS);
+    return splitAfterPrices(profileChain(chain, nearbyCells, notes)).flatMap((run) => {
+      const cellCount = countCellsPerRow(run);
+      const runCells = run.map(({ cell }) => cell);
+      return splitWhere(runCells, (_previous, _cell, index) => index % cellCount === 0).map(
+        joinCells,
+      );
+    });
+  });
 }

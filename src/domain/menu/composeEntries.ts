@@ -6,7 +6,7 @@ import type { Block } from './groupRows';
 import { joinDetail, type MenuEntry, type ParsedMenuPage } from './menuEntry';
 import { scopeHeadings, type Headings } from './scopeHeadings';
 import { selectDrinks } from './selectDrinks';
-import { splitBrandList } from './splitBrandList';
+import { splitBrandLists } from './splitBrandLists';
 import { haveSameTypography } from './typography';
 import { endsInConnective } from './wording';
 
@@ -80,15 +80,14 @@ export function composeEntries(blocks: Block[]): ParsedMenuPage {
   const drinks = selectDrinks(blocks);
   const leadsWithTypes = computeShare(drinks, ({ rows }) => rows[0].isGeneric) >= MIN_GENERIC_SHARE;
   const namedRows = new Set<Row>();
-  const entries = scopeHeadings(blocks, new Set(drinks)).flatMap(({ block, headings }) => {
+  const entries = scopeHeadings(blocks, new Set(drinks)).map(({ block, headings }) => {
     const nameRows = selectNameRows(block, leadsWithTypes);
     for (const row of nameRows) namedRows.add(row);
-    const entry = composeEntry(block, nameRows, headings);
-    return splitBrandList(entry.text).map((text) => ({ ...entry, text }));
+    return composeEntry(block, nameRows, headings);
   });
   const omittedLines = blocks
     .flatMap((block) => block.rows)
     .filter((row) => !namedRows.has(row) && !row.isSectionTitle)
     .map(({ text, frame }) => ({ text, frame }));
-  return { entries, omittedLines };
+  return { entries: splitBrandLists(entries), omittedLines };
 }

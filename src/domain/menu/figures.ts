@@ -1,11 +1,12 @@
 /** Recognizers for the numbers on a menu that are not prices: vintages, strengths and servings. */
 
-const VINTAGE = /(?:^|[\s(,])((?:19|20)\d\d|N\.?V\.?)(?=$|[\s),])/;
+const VINTAGE = /(?:^|[\s(,])((?:19|20)\d\d|['’‘]\d\d|N\.?V\.?)(?=$|[\s),])/;
 /** "5.2%", "5.2 ABV", "ABV: 5.2%" or "40 IBU". */
 const STRENGTH =
   /\b(?:abv|ibu|alc)[.:]? ?\d{1,3}(?:[.,]\d\d?)? ?%?|<?\b[1-6]?\d(?:[.,]\d\d?)? ?(?:%(?: ?(?:abv|vol|alc)\b)?|abv\b)|\b\d{1,3} ?(?:abv|ibus?)\b/i;
 /** OCR often reads the "l" of a unit as "i", "1" or "!", and the "o" as "0". */
-const VOLUME = /^(?:\d{1,4}(?:[.,]\d{1,3})?(?:[mcd][li!]|m1|[o0]z|l|ltr?)|[mc]l|oz)$/i;
+const VOLUME = /^\d{1,4}(?:[.,]\d{1,3})?(?:[mcd][li!]|m1|[o0]z|l|ltr?)$/i;
+const UNIT = /^(?:[mc]l|oz)$/i;
 const SERVING_NAME =
   /^(?:glass|gls?|bottle|btl?|carafe|pint|pitcher|jug|half|mag|verre|bouteille|copa|botella|calice|bicchiere|bottiglia|glas|flasche|fles)$/i;
 const BRACKET = /^\(|[).:,]{1,2}$/g;
@@ -24,11 +25,15 @@ export function isVolume(word: string): boolean {
   return VOLUME.test(word.replace(BRACKET, ''));
 }
 
-export function isServingName(word: string): boolean {
+export function isUnit(word: string): boolean {
+  return UNIT.test(word.replace(BRACKET, ''));
+}
+
+function isServingName(word: string): boolean {
   return SERVING_NAME.test(word.replace(BRACKET, ''));
 }
 
 /** True for a word that says how much a price buys: "175ml", "(75cl)" or "BTL". */
 export function isServing(word: string): boolean {
-  return isVolume(word) || isServingName(word);
+  return isVolume(word) || isUnit(word) || isServingName(word);
 }

@@ -132,7 +132,7 @@ function isHeading(section: Section, index: number, sections: Section[]): boolea
     return opener.isGeneric || !nextOpener || isMoreProminent(opener, nextOpener);
   }
   if (firstFollower.hasMarker) return true;
-  if (firstFollower.isProse && firstFollower.price) return false;
+  if (firstFollower.isProse && firstFollower.price && !followers[1]?.price) return false;
   if (opener.isGeneric && countDrinks(section) > 1) return true;
   const peers = sliceWindow(sections, index, SECTION_WINDOW_RADIUS).filter(
     (peer) => peer.followers.length > 0 && haveSameTypography(opener, peer.opener),

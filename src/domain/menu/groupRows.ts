@@ -3,7 +3,7 @@ import { overlapsHorizontally } from './box';
 import { findOpeners, type OpenerRole } from './findOpeners';
 import type { OrderedRow } from './orderRows';
 import { findNearbyRows, isWiderPitch } from './spacing';
-import { haveSameTypography, isLarger, isMoreProminent } from './typography';
+import { haveSameSize, haveSameTypography, isLarger, isMoreProminent } from './typography';
 import { endsInConnective, startsInLowercase } from './wording';
 
 /** A heading, or the rows that describe one thing. */
@@ -16,6 +16,10 @@ export interface Block {
 /** In line heights. */
 const MAX_CONTINUATION_PITCH = 2.6;
 const MAX_BLOCK_ROW_COUNT = 12;
+const MIN_SMALL_PRINT_RATIO = 1.3;
+/** In characters, and as a share of the longest priced row. */
+const MIN_WRAPPED_LENGTH = 45;
+const MIN_WRAPPED_SHARE = 0.85;
 const MIN_PATTERN_COUNT = 3;
 const MIN_MULTILINE_SHARE = 0.75;
 
@@ -38,11 +42,11 @@ function continuesWithPrice(row: OrderedRow, block: Block, nearbyRows: OrderedRo
   if (firstRow.isProse) return false;
   if (block.price) return row.isProse && isTightlySpaced(row, block);
   if (block.role === 'name' || firstRow.hasMarker || row.isProse) return true;
+  if (block.rows.length > 1) return isMoreProminent(firstRow, row);
   return (
-    block.rows.length === 1 &&
-    (endsInConnective(firstRow.text) ||
-      isWiderPitch(firstRow.pitchAbove, row.pitchAbove) ||
-      areSpreadOut(nearbyRows, hasPrice))
+    endsInConnective(firstRow.text) ||
+    isWiderPitch(firstRow.pitchAbove, row.pitchAbove) ||
+    areSpreadOut(nearbyRows, hasPrice)
   );
 }
 
@@ -50,12 +54,23 @@ function hasPrice(row: OrderedRow): boolean {
   return row.price !== undefined;
 }
 
+/** True if `row` is so long that its text may wrap onto the next row. */
+function fillsColumn(row: OrderedRow, nearbyRows: OrderedRow[]): boolean {
+  const maxLength = Math.max(...nearbyRows.filter(hasPrice).map(({ text }) => text.length));
+  return row.text.length >= Math.max(MIN_WRAPPED_LENGTH, MIN_WRAPPED_SHARE * maxLength);
+}
+
 function continuesPricedBlock(row: OrderedRow, block: Block, nearbyRows: OrderedRow[]): boolean {
   const [firstRow] = block.rows;
-  if (isMoreProminent(row, block.rows.at(-1) ?? firstRow) && !row.isGeneric) return false;
+  const lastRow = block.rows.at(-1) ?? firstRow;
+  const resumesCapitals = firstRow.isUppercase && row.isUppercase && !lastRow.isUppercase;
+  if ((resumesCapitals || isLarger(row, lastRow)) && !(row.isGeneric && hasPrice(firstRow)))
+    return false;
   return (
     row.isGeneric ||
     isMoreProminent(firstRow, row) ||
+    firstRow.height > MIN_SMALL_PRINT_RATIO * row.height ||
+    fillsColumn(lastRow, nearbyRows) ||
     isWiderPitch(row.pitchBelow, row.pitchAbove) ||
     (hasPrice(firstRow) && areSpreadOut(nearbyRows, hasPrice))
   );
@@ -77,16 +92,46 @@ function continuesWithoutPrice(row: OrderedRow, block: Block, nearbyRows: Ordere
   return row.hasStrength && !isSecondDate && areSpreadOut(nearbyRows, (other) => other.hasStrength);
 }
 
-function continuesBlock(row: OrderedRow, block: Block, nearbyRows: OrderedRow[]): boolean {
+function canExtend(block: Block, row: OrderedRow): boolean {
   if (block.role === 'heading' || block.rows.length === MAX_BLOCK_ROW_COUNT) return false;
+  if (row.hasMarker && !row.isProse) return false;
   const lineHeight = Math.max(row.height, block.rows.at(-1)?.height ?? 0);
-  const isAdjacent =
+  return (
     row.pitchAbove <= MAX_CONTINUATION_PITCH * lineHeight &&
-    block.rows.some((other) => overlapsHorizontally(row, other));
-  if (!isAdjacent || (row.hasMarker && !row.isProse)) return false;
+    block.rows.some((other) => overlapsHorizontally(row, other))
+  );
+}
+
+/** True if `row`, though it stands out from the rows below it, is part of the name's entry above. */
+function continuesName(row: OrderedRow, block: Block): boolean {
+  const [firstRow, secondRow] = block.rows;
+  if (block.price || !canExtend(block, row)) return false;
+  const isNamed = block.role === 'name' || firstRow.hasMarker === true;
+  if (!secondRow) return isNamed || endsInConnective(firstRow.text);
+  return isNamed && isLarger(firstRow, row) && !isWiderPitch(row.pitchAbove, secondRow.pitchAbove);
+}
+
+function continuesBlock(row: OrderedRow, block: Block, nearbyRows: OrderedRow[]): boolean {
+  if (!canExtend(block, row)) return false;
   return hasPrice(row)
     ? continuesWithPrice(row, block, nearbyRows)
     : continuesWithoutPrice(row, block, nearbyRows);
+}
+
+/** True if nothing but letter case sets any row apart, and case follows no pattern. */
+function isPlainList(rows: OrderedRow[]): boolean {
+  const isPlain = (row: OrderedRow, index: number): boolean =>
+    !hasPrice(row) &&
+    !row.isProse &&
+    !row.isSectionTitle &&
+    row.hasMarker === rows[0]?.hasMarker &&
+    haveSameSize(row, rows[index - 1] ?? row) &&
+    !isWiderPitch(row.pitchAbove, row.pitchBelow) &&
+    !isWiderPitch(row.pitchBelow, row.pitchAbove);
+  const alternatesCase =
+    rows.length >= 2 * MIN_PATTERN_COUNT &&
+    rows.every((row, index) => row.isUppercase === (index % 2 === 0));
+  return rows.every(isPlain) && !alternatesCase && !areSpreadOut(rows, (row) => row.hasStrength);
 }
 
 /** The space around a heading is wide in any layout, so it is no evidence of how rows group. */
@@ -100,12 +145,18 @@ function endColumnsAtHeadings(rows: OrderedRow[], roles: (OpenerRole | undefined
 
 /** Groups `rows` so that each drink's wrapped name, second line and description are one block. */
 export function groupRows(rows: OrderedRow[]): Block[] {
+  if (isPlainList(rows)) return rows.map((row) => ({ rows: [row] }));
   const roles = findOpeners(rows);
   const blocks: Block[] = [];
   for (const [index, row] of endColumnsAtHeadings(rows, roles).entries()) {
     const block = blocks.at(-1);
     const role = roles[index];
-    if (block && !role && continuesBlock(row, block, findNearbyRows(rows, index))) {
+    const continues =
+      block &&
+      (role
+        ? role === 'name' && continuesName(row, block)
+        : continuesBlock(row, block, findNearbyRows(rows, index)));
+    if (continues) {
       block.rows.push(row);
       block.price ??= row.price;
     } else {

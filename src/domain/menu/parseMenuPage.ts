@@ -2,6 +2,7 @@ import type { RecognizedPage } from '../recognizedPage';
 import { attachFigures } from './attachFigures';
 import { buildRows } from './buildRows';
 import { composeEntries } from './composeEntries';
+import { describeCells } from './describeCells';
 import { findShelfLabels } from './findShelfLabels';
 import { groupRows } from './groupRows';
 import type { ParsedMenuPage } from './menuEntry';
@@ -27,6 +28,6 @@ export function parseMenuPage(
   if (shelfLabels) return parseShelf(shelfLabels);
 
   const texts = splitInlineNumbers(attachFigures(fragments));
-  const rows = orderRows(buildRows(texts));
+  const rows = orderRows(buildRows(describeCells(texts)));
   return composeEntries(groupRows(rows));
 }

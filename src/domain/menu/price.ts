@@ -1,5 +1,5 @@
 import { collapseWhitespace } from '../text';
-import { findStrength, findVintage, isServing } from './figures';
+import { findStrength, findVintage, isServing, isUnit } from './figures';
 
 export interface PricedText {
   text: string;
@@ -14,7 +14,7 @@ const LEADER = '…';
 const LEADER_RUN = /(?:[.·_…] ?){3,}|…|[-–—]{2,}|\t/g;
 const CURRENCY = /[$£€¥₹₩]|(?:eur|usd|gbp|chf|kr|zł|kč)\.?$|[.,][-–]$/gi;
 const SEPARATOR = /^[-–—/|•·~:]$/;
-const NUMBER = /^\d{1,4}(?:[.,]\d)?[+*]?$/;
+const NUMBER = /^[1-9]\d{0,3}(?:[.,]\d)?[+*]?$/;
 const DECIMAL = /^\d{1,4}[.,]\d\d[+*]?$/;
 const SIGNED_AMOUNT = /^(?:[$£€]\d{1,4}(?:[.,]\d\d)?|\d{1,4}(?:[.,]\d\d)?€)$/;
 /** The number after this word is a strength, unless one came before it. */
@@ -51,7 +51,8 @@ function classifyWord(word: string): WordKind {
 function classifyTail(words: string[]): WordKind[] {
   const kinds: WordKind[] = [];
   for (const word of words.slice(-MAX_PRICE_WORD_COUNT).reverse()) {
-    const kind = classifyWord(word);
+    const isQuantity = isUnit(words[words.length - kinds.length] ?? '') && NUMBER.test(word);
+    const kind = isQuantity ? 'serving' : classifyWord(word);
     if (kind === 'text')
       return STRENGTH_LABEL.test(word) &&
         kinds.length > 0 &&

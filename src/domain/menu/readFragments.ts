@@ -11,6 +11,8 @@ export interface Fragment extends StraightLine {
   price?: string;
   vintage?: string;
   strength?: string;
+  /** The right edge of the last figure that belongs to the text. */
+  figuresRight?: number;
   /** A bin number, tap number or bullet precedes the text. */
   hasMarker?: boolean;
 }
@@ -27,11 +29,13 @@ const MIN_LETTER_COUNT = 3;
 const MIN_RELATIVE_HEIGHT = 0.4;
 /** In line heights. */
 const MAX_WORD_GAP = 0.7;
+const MAX_WIDE_WORD_GAP = 1.3;
 const MAX_BRIDGED_GAP = 8;
 const MAX_BRIDGE_OFFSET = 2;
 const LETTER = /\p{L}/gu;
 const FIGURE_WORD = /^\W{0,2}(?:\d|(?:abv|ibus?|n\.?v|eur|usd|chf)\b)/i;
-const BULLET = /^[•▪●■►] ?/;
+/** OCR reads some bullets as other signs. */
+const BULLET = /^(?:[•▪●■►] ?|[*©>] )/;
 
 function countLetters(text: string): number {
   const words = text.split(' ').filter((word) => !FIGURE_WORD.test(word) && !isServing(word));
@@ -43,7 +47,7 @@ function countLetters(text: string): number {
  * a neighboring line of the same column runs across it.
  */
 function isBrokenLine(left: Fragment, right: Fragment, neighbors: Fragment[]): boolean {
-  const gap = (right.left - left.right) / Math.min(left.height, right.height);
+  const gap = (right.left - left.right) / Math.max(left.height, right.height);
   if (left.price !== undefined || gap > MAX_BRIDGED_GAP) return false;
   if (gap <= MAX_WORD_GAP) return true;
   const startsColumn =
@@ -53,7 +57,7 @@ function isBrokenLine(left: Fragment, right: Fragment, neighbors: Fragment[]): b
     other.right > right.left &&
     areAligned(other, left) &&
     measureVerticalOffset(other, left) <= MAX_BRIDGE_OFFSET;
-  return !startsColumn && neighbors.some(bridgesGap);
+  return !startsColumn && (gap <= MAX_WIDE_WORD_GAP || neighbors.some(bridgesGap));
 }
 
 function joinPieces(left: Fragment, right: Fragment): Fragment {

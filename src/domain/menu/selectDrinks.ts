@@ -1,4 +1,4 @@
-import { holdsForMost, sliceWindow } from './arrays';
+import { holdsForMost, sliceWindow, splitWhere } from './arrays';
 import { areAligned } from './box';
 import type { Block } from './groupRows';
 import { haveSameSize, haveSameTypography } from './typography';
@@ -46,9 +46,19 @@ function isDrink(block: Block, index: number, candidates: Block[]): boolean {
     : fitsUnpricedBlocks(block, others);
 }
 
+/** Under "Coffee" or "Snacks", keeps only certain drinks, in case the next heading was missed. */
+function dropOffTopicBlocks(section: Block[]): Block[] {
+  const [heading] = section;
+  if (heading?.role !== 'heading' || !heading.rows[0].isOffTopic) return section;
+  return section.filter(({ rows }) =>
+    rows.some((row) => !row.isProse && (row.hasGrape || row.hasBrand || row.isDated)),
+  );
+}
+
 /** Returns the blocks that have a price or look like the drinks around them. */
 export function selectDrinks(blocks: Block[]): Block[] {
-  return blocks
+  return splitWhere(blocks, (_previous, block) => block.role === 'heading')
+    .flatMap(dropOffTopicBlocks)
     .filter(
       ({ role, price, rows }) => role !== 'heading' && (price !== undefined || !rows[0].isProse),
     )

@@ -8,7 +8,8 @@ const MIN_PATTERN_COUNT = 3;
 /** Low enough for entries of three or four lines. */
 const MIN_PATTERN_SHARE = 0.2;
 const COMMON_AGE = /^(?:8|10|12|14|15|16|17|18|21|25|30)$/;
-const LEADING_NUMBER = /^(?:(?:#|no\.?|bin) ?)?(\d{1,5})[.):]? (?:[-–|] )?(?=\S)/i;
+const LEADING_NUMBER =
+  /^(?:(?:#|no\.?|bin) ?)?(\d{1,5})[.):]? (?:[-–|] )?(?!%|(?:oz|[mc]l|ibus?|years?|yrs?)\b)(?=\S)/i;
 
 function isPagePattern(matchCount: number, fragments: Fragment[]): boolean {
   return matchCount >= Math.max(MIN_PATTERN_COUNT, MIN_PATTERN_SHARE * fragments.length);
@@ -19,10 +20,6 @@ function mayBeAge({ text, price = '' }: PricedText): boolean {
     COMMON_AGE.test(price) &&
     !findTermsInText(text).some(({ category }) => category === 'wine' || category === 'beer')
   );
-}
-
-function getFrameRight({ frame }: Fragment): number {
-  return frame.left + frame.width;
 }
 
 /**
@@ -43,7 +40,8 @@ function splitBarePrices(fragments: Fragment[]): Fragment[] {
     if (!split?.price || split.text === '') return fragment;
     const isInPriceColumn = findNeighbors(fragments, index).some(
       (other) =>
-        other.price && Math.abs(getFrameRight(other) - getFrameRight(fragment)) < fragment.height,
+        other.price &&
+        Math.abs((other.figuresRight ?? other.right) - fragment.right) < fragment.height,
     );
     return usesBarePrices || isInPriceColumn ? { ...fragment, ...split } : fragment;
   });
@@ -53,13 +51,17 @@ function splitBarePrices(fragments: Fragment[]): Fragment[] {
 function splitBinNumbers(fragments: Fragment[]): Fragment[] {
   const matches = fragments.map(({ text }) => {
     const match = LEADING_NUMBER.exec(text);
-    return match && !findVintage(match[0]) ? match[0] : undefined;
+    return match && !findVintage(match[0]) ? match : undefined;
   });
-  if (!isPagePattern(matches.filter(Boolean).length, fragments)) return fragments;
+  const numbers = new Set(matches.flatMap((match) => (match ? Number(match[1]) : [])));
+  const isSequence = [...numbers].some(
+    (number) => numbers.has(number + 1) && numbers.has(number + 2),
+  );
+  if (!isSequence && !isPagePattern(numbers.size, fragments)) return fragments;
   return fragments.map((fragment, index) => {
     const match = matches[index];
-    if (match === undefined || fragment.hasMarker) return fragment;
-    return { ...fragment, text: fragment.text.slice(match.length), hasMarker: true };
+    if (!match || fragment.hasMarker) return fragment;
+    return { ...fragment, text: fragment.text.slice(match[0].length), hasMarker: true };
   });
 }
 

@@ -1,6 +1,8 @@
 import { findTerms } from '../dictionary/findTerms';
 import { tokenizeText } from '../text';
+import { computeShare } from './arrays';
 import { isServing } from './figures';
+import { CONNECTIVES, OFF_TOPIC_WORDS, SECTION_WORDS, SENTENCE_WORDS } from './menuWords';
 
 /** What a line's words say about its role, apart from where it stands on the page. */
 export interface Wording {
@@ -12,29 +14,13 @@ export interface Wording {
   isGeneric: boolean;
   /** Generic, with a word that only titles use: "Red Wines by the Glass". */
   isSectionTitle: boolean;
+  /** Could title a section without wine, beer or spirits: "Hot Drinks". */
+  isOffTopic: boolean;
   /** Reads as a sentence or the end of one. */
   isProse: boolean;
 }
 
-/** The words that menus use to name their parts. Drinks are in the dictionary. */
-const SECTION_WORDS = new Set(
-  `abv menu list selection selections specials featured cellar local domestic import imports imported
-  draft drafts draught tap taps cask keg cans canned bottle bottles bottled glass glasses
-  wines beers spirits ales reds whites cocktails drinks wine beer other
-  name origin price producer region size style type
-  carte vins bieres pression verre bouteilles carta vinos cervezas copa copas vini birre calice
-  bicchiere vinhos cervejas karte weine biere fass flaschen wijnen bieren`.split(/\s+/),
-);
-/** Words that join the others, in the languages of `SECTION_WORDS`. */
-const CONNECTIVES = new Set(
-  `a al and au by con d da de dei del della des di du e el en et from il in l la las le les los
-  of on or por the und van vom von with y`.split(/\s+/),
-);
-/** Words that sentences need and names rarely have. */
-const SENTENCE_WORDS = new Set(
-  `a an and are avec con for from is it its mit notes of on our that the this to we with you your
-  `.split(/\s+/),
-);
+const MIN_NAME_TOKEN_LENGTH = 3;
 const MIN_PROSE_WORD_COUNT = 4;
 const MIN_UNCASED_PROSE_WORD_COUNT = 6;
 const LONG_WORD = /\p{L}[\p{L}'’-]{3,}/gu;
@@ -48,7 +34,7 @@ export function startsInLowercase(text: string): boolean {
 /** True if `text` stops in mid-phrase, so that the next line must continue it. */
 export function endsInConnective(text: string): boolean {
   const lastWord = text.slice(text.lastIndexOf(' ') + 1).toLowerCase();
-  return /[,&]$/.test(text) || (lastWord.length > 1 && CONNECTIVES.has(lastWord));
+  return /[,&]$/.test(text) || CONNECTIVES.has(lastWord);
 }
 
 function readsAsProse(text: string, ownTokens: string[], isPageCased: boolean): boolean {
@@ -62,10 +48,17 @@ function readsAsProse(text: string, ownTokens: string[], isPageCased: boolean): 
   if (isPageCased && lowercaseCount >= Math.max(2, capitalizedCount - 1)) {
     return wordCount >= MIN_PROSE_WORD_COUNT || startsInLowercase(text);
   }
+  const isTitleCase = isPageCased && lowercaseCount === 0 && text !== text.toUpperCase();
+  if (isTitleCase) return false;
   const sentenceWordCount = ownTokens.filter((token) => SENTENCE_WORDS.has(token)).length;
   return (
     wordCount >= MIN_UNCASED_PROSE_WORD_COUNT && sentenceWordCount + Number(text.endsWith('.')) >= 3
   );
+}
+
+function isNameToken(token: string): boolean {
+  const isStructural = SECTION_WORDS.has(token) || CONNECTIVES.has(token) || isServing(token);
+  return token.length >= MIN_NAME_TOKEN_LENGTH && !/^\d/.test(token) && !isStructural;
 }
 
 /** `isPageCased` is false on a page set in lowercase, where case says nothing about a line. */
@@ -77,14 +70,8 @@ export function analyzeWording(text: string, isPageCased = true): Wording {
     (_, index) =>
       !genericMatches.some((match) => match.startIndex <= index && index < match.endIndex),
   );
-  const isGeneric = ownTokens.every(
-    (token) =>
-      token.length <= 2 ||
-      /^\d/.test(token) ||
-      SECTION_WORDS.has(token) ||
-      CONNECTIVES.has(token) ||
-      isServing(token),
-  );
+  const nameTokens = ownTokens.filter(isNameToken);
+  const isGeneric = nameTokens.length === 0;
   const hasSectionWord = tokens.some((token) => SECTION_WORDS.has(token));
 
   return {
@@ -93,6 +80,8 @@ export function analyzeWording(text: string, isPageCased = true): Wording {
     hasGrape: matches.some(({ term }) => term.kind === 'grape'),
     isGeneric: isGeneric && (matches.length > 0 || hasSectionWord),
     isSectionTitle: isGeneric && hasSectionWord,
+    isOffTopic:
+      matches.length === 0 && computeShare(nameTokens, (token) => OFF_TOPIC_WORDS.has(token)) > 0.5,
     isProse: !isGeneric && readsAsProse(text, ownTokens, isPageCased),
   };
 }
