@@ -1,5 +1,5 @@
 import type { LiquidColor } from '../drink';
-import { getLineage, type Term } from './term';
+import { getLineage, isWineColor, type Term } from './term';
 
 /** What a set of terms says about one drink, directly or by implication. */
 export interface DrinkDescription {
@@ -15,11 +15,6 @@ function pickMostSpecific(terms: readonly Term[]): Term | undefined {
   return (
     first && terms.reduce((best, term) => (getLineage(term).includes(best) ? term : best), first)
   );
-}
-
-/** True for Red, White and Rosé. */
-export function isWineColor(style: Term): boolean {
-  return style.category === 'wine' && (style.isGeneric === true || style.color === 'rose');
 }
 
 function getSharedColor(grapes: readonly Term[]): LiquidColor | undefined {

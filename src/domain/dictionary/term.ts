@@ -35,3 +35,14 @@ export function isDescriptor(term: Term): boolean {
 export function getLineage(term: Term): Term[] {
   return term.parent ? [term, ...getLineage(term.parent)] : [term];
 }
+
+/** True for Red, White and Rosé. */
+export function isWineColor(term: Term): boolean {
+  return term.category === 'wine' && (term.isGeneric === true || term.color === 'rose');
+}
+
+/** Terms of one aspect answer the same question: which grape, which color, which country. */
+export function getAspect(term: Term): string {
+  if (isWineColor(term)) return 'color';
+  return term.isGeneric ? `generic ${term.kind}` : term.kind;
+}

@@ -4,6 +4,7 @@ import type { MomentIndex } from '../momentIndex';
 import { tokenizeText } from '../text';
 import { getDrinkKey, getIdentityTokens, type DrinkIdentity } from './getDrinkKey';
 import { LoggedDrink } from './LoggedDrink';
+import { ProducerIndex } from './ProducerIndex';
 import { selectBest } from './selectBest';
 import { TokenIndex } from './TokenIndex';
 import { tokenizeName } from './tokenizeName';
@@ -20,6 +21,7 @@ export interface DrinkSuggestion {
 
 /** The journal's moments, grouped into distinct drinks and indexed by the words of their names. */
 export class DrinkIndex implements MomentIndex {
+  readonly producers = new ProducerIndex();
   private readonly drinksByKey = new Map<string, LoggedDrink>();
   /** Spares a repeat, spelled exactly as before, from being tokenized again. */
   private readonly drinksBySpelling = new Map<string, LoggedDrink>();
@@ -33,6 +35,7 @@ export class DrinkIndex implements MomentIndex {
   addMoment(moment: Moment): void {
     const drink = this.getOrCreateDrink(moment);
     drink.addMoment(moment);
+    this.producers.addMoment(moment);
     if (drink.moments.length > 1) return;
     this.activeDrinks.add(drink);
     this.tokenIndex.addItem(drink, drink.tokens);
@@ -41,6 +44,7 @@ export class DrinkIndex implements MomentIndex {
   removeMoment(moment: Moment): void {
     const drink = this.getOrCreateDrink(moment);
     drink.removeMoment(moment);
+    this.producers.removeMoment(moment);
     if (drink.moments.length > 0) return;
     this.activeDrinks.delete(drink);
     this.tokenIndex.removeItem(drink, drink.tokens);

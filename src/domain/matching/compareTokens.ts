@@ -17,6 +17,10 @@ export function getMaxEditCount(length: number): number {
   return length >= MIN_LENGTH_FOR_ONE_EDIT ? 1 : 0;
 }
 
+function sortLetters(token: string): string {
+  return [...token].sort().join('');
+}
+
 /**
  * True if two results of `foldConfusables` are one word, allowing for OCR and typing errors.
  * Numbers must be equal.
@@ -27,5 +31,9 @@ export function areTokensSimilar(first: string, second: string): boolean {
   if (maxEditCount === 0 || Math.abs(first.length - second.length) > maxEditCount) return false;
   // An edit distance is slow without a JIT, and an error seldom hits both ends of a word.
   if (first[0] !== second[0] && first.at(-1) !== second.at(-1)) return false;
-  return distance(first, second) <= maxEditCount && !NUMBER.test(first) && !NUMBER.test(second);
+  const editCount = distance(first, second);
+  // Two swapped letters are one typing error, but two edits.
+  const isClose =
+    editCount <= maxEditCount || (editCount === 2 && sortLetters(first) === sortLetters(second));
+  return isClose && !NUMBER.test(first) && !NUMBER.test(second);
 }

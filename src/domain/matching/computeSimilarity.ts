@@ -1,69 +1,87 @@
-import { getLineage, type Term } from '../dictionary/term';
-import type { Category, Drink } from '../drink';
-import { getDrinkFeatures, type Feature } from '../taste/features';
-import { alignWords } from './alignWords';
-import type { ListedDrink } from './readLines';
-import { splitPhrases } from './splitPhrases';
-import { readWords, type Word } from './words';
+import { getAspect } from '../dictionary/term';
+import type { Comparison } from './compareDrink';
+import { areTokensSimilar } from './compareTokens';
+import { isInitial, isProper, isSignificant, type Word } from './words';
 
-export interface LineWords {
-  phrases: Word[][];
-  words: Word[];
-  contextWords: Word[];
+/** A minor word is an initial, or part of a grape, style or region. Any other word weighs 1. */
+const SHARED_MINOR_WORD_WEIGHT = 0.5;
+/** Menus often leave out a grape or a style that the label has. */
+const MISSING_MINOR_WORD_WEIGHT = 0.175;
+/** An unknown word apart from the name is usually a town, an importer or a remark. */
+const REMARK_WORD_WEIGHT = 0.25;
+/** A long remark is no more evidence of another drink than a short one. */
+const MAX_REMARK_WEIGHT = 0.35;
+/** Codes of this length or less ("CA", "Dg") are not counted in a remark. */
+const MAX_CODE_LENGTH = 2;
+
+/** Returns the words of the line that would make it another drink if they were extra. */
+function findNamingWords(comparison: Comparison): Word[] {
+  const { lineWords, nameWords, producerWords, sharedWords, hasQuotedName } = comparison;
+  const firstToken = [...producerWords, ...nameWords].find(isSignificant)?.foldedToken ?? '';
+  const isShared = (word?: Word): word is Word => word !== undefined && sharedWords.has(word);
+  // Text before the producer is a label of the menu's own: "Light and fresh Cloudy Bay".
+  const isInsideName = (word?: Word): boolean =>
+    isShared(word) && !areTokensSimilar(word.foldedToken, firstToken);
+
+  return lineWords.phrases.flatMap((phrase, phraseIndex) => {
+    const words = phrase.words.filter(isSignificant);
+    if (phrase.isQuoted) return words;
+    if (hasQuotedName) return [];
+    const isExplained = words.some((word) =>
+      isProper(word) ? sharedWords.has(word) : word.term?.kind === 'region',
+    );
+    // A line opens with its name or its appellation.
+    if (phraseIndex === 0 && !isExplained) return words;
+    return words.filter((_, index) => isShared(words[index - 1]) || isInsideName(words[index + 1]));
+  });
 }
 
-export function readLineWords(line: ListedDrink, category: Category): LineWords {
-  const phrases = splitPhrases(line.text).map((phrase) => readWords(phrase, category));
-  const context = [...line.continuations, ...line.headings];
-  return {
-    phrases,
-    words: phrases.flat(),
-    contextWords: context.flatMap((text) => readWords(text, category)),
-  };
+/** True for an extra word that adds information about the drink, without naming another. */
+function isAnnotation(word: Word, { lineWords, features, nameWords }: Comparison): boolean {
+  const { words, category } = lineWords;
+  if (word.term) return !features.map(getAspect).includes(getAspect(word.term));
+  if (word.role !== 'number') return isInitial(word);
+  // A bin number or a price. After a beer, it may be a strength class instead: Rochefort 8.
+  const isPriceLikely = category === 'wine' || nameWords.some(({ role }) => role === 'number');
+  return word === words[0] || (word === words.at(-1) && isPriceLikely);
 }
 
-function isSignificant(word: Word): boolean {
-  return word.role !== 'filler';
+function computeExtraWeight(comparison: Comparison): number {
+  const { words } = comparison.lineWords;
+  const namingWords = findNamingWords(comparison);
+  let nameWeight = 0;
+  let remarkWeight = 0;
+  for (const word of comparison.extraWords) {
+    if (isAnnotation(word, comparison)) continue;
+    const nextTerm = words[words.indexOf(word) + 1]?.term;
+    const isTown = nextTerm?.kind === 'region' && nextTerm.isGeneric;
+    if (namingWords.includes(word)) {
+      nameWeight += 1;
+    } else if (!word.term && !isTown && word.token.length > MAX_CODE_LENGTH) {
+      remarkWeight += REMARK_WORD_WEIGHT;
+    }
+  }
+  return nameWeight + Math.min(remarkWeight, MAX_REMARK_WEIGHT);
 }
 
-function contradictsFeatures(term: Term, features: readonly Feature[]): boolean {
-  const peers = features.filter((feature) => feature.kind === term.kind && !feature.isGeneric);
-  return (
-    !term.isGeneric &&
-    peers.length > 0 &&
-    !getLineage(term).some((ancestor) => peers.includes(ancestor))
-  );
+function sumWeights(words: readonly Word[], minorWeight: number): number {
+  const isMinor = (word: Word): boolean => word.role === 'descriptor' || isInitial(word);
+  return words.reduce((sum, word) => sum + (isMinor(word) ? minorWeight : 1), 0);
 }
 
-export function computeSimilarity(line: LineWords, drink: Drink): number {
-  const nameWords = readWords(drink.name, drink.category);
-  const producerWords = readWords(drink.producer ?? '', drink.category);
-  const shared = alignWords(
-    [...nameWords, ...producerWords],
-    [...line.words, ...line.contextWords],
-  );
-  const missing = nameWords.filter((word) => isSignificant(word) && !shared.has(word));
-  if (missing.some((word) => word.role !== 'descriptor')) return 0;
-  if (!line.words.some((word) => isSignificant(word) && shared.has(word))) return 0;
-  const features = getDrinkFeatures(drink);
-  const explained = alignWords(
-    readWords([drink.style, drink.region, ...drink.grapes].join(' '), drink.category),
-    line.words,
-  );
-  const extra = line.words.filter(
-    (word) => isSignificant(word) && !shared.has(word) && !explained.has(word),
-  );
-  if (
-    extra.some(
-      (word) =>
-        word.role === 'number' ||
-        word.role === 'qualifier' ||
-        (word.term && contradictsFeatures(word.term, features)),
-    )
-  )
-    return 0;
-  const sharedCount = [...nameWords, ...producerWords].filter(
-    (word) => isSignificant(word) && shared.has(word),
-  ).length;
-  return sharedCount / (sharedCount + missing.length + extra.filter((word) => !word.term).length);
+/** Returns the share, from 0 to 1 by weight, of both sides' words that the two have in common. */
+export function computeSimilarity(comparison: Comparison): number {
+  const { lineWords, nameWords, producerWords, sharedWords, missingWords } = comparison;
+  // A name such as "Vin de Maison" has only fillers, which then must identify it.
+  const hasOnlyFillers = !nameWords.some(isSignificant);
+  const isCounted = (word: Word): boolean =>
+    sharedWords.has(word) && (hasOnlyFillers || isSignificant(word));
+  const isNamed = hasOnlyFillers ? nameWords.every(isCounted) : nameWords.some(isCounted);
+  if (!isNamed || !lineWords.words.some(isCounted)) return 0;
+
+  const countedWords = [...nameWords, ...producerWords].filter(isCounted);
+  const distinctWords = [...new Map(countedWords.map((word) => [word.token, word])).values()];
+  const sharedWeight = sumWeights(distinctWords, SHARED_MINOR_WORD_WEIGHT);
+  const missingWeight = sumWeights(missingWords, MISSING_MINOR_WORD_WEIGHT);
+  return sharedWeight / (sharedWeight + missingWeight + computeExtraWeight(comparison));
 }

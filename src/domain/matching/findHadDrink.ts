@@ -1,23 +1,47 @@
 import { getOrCreate } from '../dictionary/getOrCreate';
-import type { Category } from '../drink';
-import { computeSimilarity, readLineWords, type LineWords } from './computeSimilarity';
+import { compareDrink } from './compareDrink';
+import { computeSimilarity } from './computeSimilarity';
+import type { DrinkIndex } from './DrinkIndex';
+import { hasConflict } from './hasConflict';
+import { readLineWords, type LineWords } from './lineWords';
 import type { LoggedDrink } from './LoggedDrink';
-import type { ListedDrink } from './readLines';
+import { tokenizeName } from './tokenizeName';
+import { getWordTerms, isProper } from './words';
 
 const MIN_SIMILARITY = 0.85;
 
-/** Returns the one of `candidates` that `line` names, if any. */
+/** Returns the line's tokens, with the other ways in which the journal may spell them. */
+function getSearchTokens({ words, contextWords }: LineWords): string[] {
+  const tokens = [...words, ...contextWords].map(({ token }) => token);
+  const properTokens = words.filter(isProper).map(({ token }) => token);
+  const variants =
+    properTokens.length > 0
+      ? [properTokens.slice(0, 2).join('')]
+      : getWordTerms(words).flatMap(({ spellings }) => spellings.flatMap(tokenizeName));
+  return [...new Set([...tokens, ...variants])];
+}
+
+/** Returns the logged drink that the line names, if any. */
 export function findHadDrink(
-  line: ListedDrink,
-  candidates: readonly LoggedDrink[],
+  lineWords: LineWords,
+  drinkIndex: DrinkIndex,
 ): LoggedDrink | undefined {
-  const wordsByCategory = new Map<Category, LineWords>();
-  return candidates
-    .map((drink) => {
-      const { category } = drink.latestMoment;
-      const words = getOrCreate(wordsByCategory, category, () => readLineWords(line, category));
-      return { drink, similarity: computeSimilarity(words, drink.latestMoment) };
-    })
-    .filter(({ similarity }) => similarity >= MIN_SIMILARITY)
-    .sort((first, second) => second.similarity - first.similarity)[0]?.drink;
+  // The line's category is a guess, so it is read again in the category of each candidate.
+  const wordsByCategory = new Map([[lineWords.category, lineWords]]);
+  let bestDrink: LoggedDrink | undefined;
+  let bestSimilarity = MIN_SIMILARITY;
+  for (const drink of drinkIndex.findCandidates(getSearchTokens(lineWords))) {
+    const words = getOrCreate(wordsByCategory, drink.latestMoment.category, (category) =>
+      readLineWords(lineWords.line, category),
+    );
+    const comparison = compareDrink(words, drink.latestMoment);
+    const similarity = computeSimilarity(comparison);
+    const isBetter = bestDrink ? similarity > bestSimilarity : similarity >= MIN_SIMILARITY;
+    if (isBetter && !hasConflict(comparison)) {
+      bestDrink = drink;
+      bestSimilarity = similarity;
+    }
+    if (bestSimilarity === 1) break;
+  }
+  return bestDrink;
 }

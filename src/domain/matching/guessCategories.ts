@@ -6,7 +6,7 @@ import {
 import { CATEGORIES, type Category } from '../drink';
 import { tokenizeText } from '../text';
 import type { ListedDrink } from './readLines';
-import { repairTokens } from './words';
+import { repairTokens } from './repairTokens';
 
 const DEFAULT_CATEGORY = 'wine';
 /** A description mentions other drinks ("notes of sherry"), so it counts less than the line. */
@@ -57,15 +57,18 @@ function sumPrecedingVotes(votes: readonly CategoryEvidence[]): CategoryEvidence
 }
 
 /** Guesses each line's category from its words, its detail and the lines around it. */
-export function guessCategories(lines: readonly ListedDrink[]): Category[] {
-  const ownEvidence = lines.map(getOwnEvidence);
-  const votes = ownEvidence.map(normalizeEvidence);
+export function guessCategories(
+  lines: readonly ListedDrink[],
+): { line: ListedDrink; category: Category }[] {
+  const entries = lines.map((line) => ({ line, evidence: getOwnEvidence(line) }));
+  const votes = entries.map(({ evidence }) => normalizeEvidence(evidence));
   const votesAbove = sumPrecedingVotes(votes);
   const votesBelow = sumPrecedingVotes([...votes].reverse()).reverse();
-  return ownEvidence.map((evidence, index) => {
+  return entries.map(({ line, evidence }, index) => {
     const neighborVote = normalizeEvidence(
       addEvidence(votesAbove[index] ?? NO_EVIDENCE, votesBelow[index] ?? NO_EVIDENCE),
     );
-    return pickCategory(addEvidence(evidence, neighborVote, NEIGHBOR_EVIDENCE)) ?? DEFAULT_CATEGORY;
+    const category = pickCategory(addEvidence(evidence, neighborVote, NEIGHBOR_EVIDENCE));
+    return { line, category: category ?? DEFAULT_CATEGORY };
   });
 }

@@ -1,19 +1,19 @@
-import { findTermsInText } from '../dictionary/findTerms';
 import { getOrCreate } from '../dictionary/getOrCreate';
-import { inferDrinkFields } from '../dictionary/inferDrinkFields';
 import { pickDrinkFields, type Category, type Drink } from '../drink';
 import { getMomentDate, type LocalDate } from '../localTime';
-import { MAX_NAME_LENGTH, type Moment } from '../moment';
+import type { Moment } from '../moment';
 import { computeAffinities, type Affinities } from '../taste/computeAffinities';
 import { computeFit, type Fit } from '../taste/computeFit';
 import { expandTerms } from '../taste/features';
 import type { TasteStatistics } from '../taste/TasteStatistics';
-import { truncateText } from '../text';
+import { buildDrink } from './buildDrink';
+import { removeVintage } from './cleanName';
 import type { DrinkIndex } from './DrinkIndex';
 import { findHadDrink } from './findHadDrink';
 import { guessCategories } from './guessCategories';
+import { readLineWords } from './lineWords';
+import type { LoggedDrink } from './LoggedDrink';
 import { readLines, type MenuLine } from './readLines';
-import { tokenizeName } from './tokenizeName';
 
 const MIN_FIT_SCORE = 0.4;
 
@@ -52,42 +52,45 @@ export interface MatchContext {
   currentYear: number;
 }
 
+function createHadResult(loggedDrink: LoggedDrink, { drink, price }: ResultFields): HadResult {
+  const moments = loggedDrink.getSortedMoments();
+  const moment = loggedDrink.latestMoment;
+  // The bottle on this list may be of another year than the logged one.
+  const name = removeVintage(moment.name, moment.category);
+  return {
+    bucket: 'had',
+    drink: { ...pickDrinkFields(moment), name, vintage: drink.vintage },
+    price,
+    moment,
+    momentCount: moments.length,
+    rating: moments.find(({ rating }) => rating !== undefined)?.rating,
+    lastDate: getMomentDate(moment),
+  };
+}
+
 /** Sorts each of `lines` into had before, matches your taste, or new. Results keep their order. */
 export function matchLines(lines: readonly MenuLine[], context: MatchContext): LineResult[] {
   const { drinkIndex, tasteStatistics, currentYear } = context;
-  const listedDrinks = readLines(lines);
-  const categories = guessCategories(listedDrinks);
   const affinitiesByCategory = new Map<Category, Affinities>();
 
-  return listedDrinks.map((line, index) => {
-    const { price } = line;
-    const category = categories[index] ?? 'wine';
-    const text = [line.text, ...line.continuations, ...line.headings].join(' ');
-    const hadDrink = findHadDrink(line, drinkIndex.findCandidates(tokenizeName(text)));
-    if (hadDrink) {
-      const moment = hadDrink.latestMoment;
-      return {
-        bucket: 'had',
-        drink: pickDrinkFields(moment),
-        price,
-        moment,
-        momentCount: hadDrink.moments.length,
-        rating: moment.rating,
-        lastDate: getMomentDate(moment),
-      };
-    }
-    const drink = {
-      name: truncateText(line.text, MAX_NAME_LENGTH),
-      category,
-      grapes: [],
-      ...inferDrinkFields(text, currentYear, category),
-    };
+  return guessCategories(readLines(lines)).map(({ line, category }) => {
+    const lineWords = readLineWords(line, category);
+
+    const fields = { drink: buildDrink(lineWords, currentYear), price: line.price };
+
+    const hadDrink = findHadDrink(lineWords, drinkIndex);
+    if (hadDrink) return createHadResult(hadDrink, fields);
+
     const affinities = getOrCreate(affinitiesByCategory, category, () =>
       computeAffinities(tasteStatistics.categories[category]),
     );
-    const fit = computeFit(expandTerms(findTermsInText(text, category)), affinities);
-    return fit && fit.fitScore >= MIN_FIT_SCORE
-      ? { bucket: 'match', drink, price, ...fit }
-      : { bucket: 'new', drink, price };
+    const fit = computeFit(expandTerms(lineWords.terms), affinities);
+    if (fit && fit.fitScore >= MIN_FIT_SCORE) return { bucket: 'match', ...fields, ...fit };
+
+    return {
+      bucket: 'new',
+      ...fields,
+      knownProducer: drinkIndex.producers.findProducer(lineWords),
+    };
   });
 }

@@ -1,6 +1,7 @@
-import { findStrength, isVolume } from '../menu/figures';
+import { findStrength } from '../menu/figures';
 import { splitPrice } from '../menu/price';
 import { truncateText } from '../text';
+import { removeFigures } from './removeFigures';
 
 /** A reviewed line of a scan. */
 export interface MenuLine {
@@ -12,7 +13,7 @@ export interface MenuLine {
 
 /** A menu line, taken apart. */
 export interface ListedDrink {
-  /** The line without its price, strength and serving size. */
+  /** The line without its price, strength, serving size and description. */
   text: string;
   price?: string;
   hasStrength: boolean;
@@ -22,34 +23,25 @@ export interface ListedDrink {
   headings: string[];
 }
 
+/** Punctuation between the parts of a line. A hyphen or a slash counts only beside a space. */
+export const PHRASE_SEPARATOR = /[,;:|•·©®~()[\]–—]| [-/]|[-/] /;
+
+/** Two or more lowercase words that end a capitalized line: "Alamos Malbec, rich and plummy". */
+const INLINE_DESCRIPTION = /^(.*\p{Lu}\P{Lu}*?)(?:[,:]| [-–—|]) (\p{Ll}+,? \p{Ll}\P{Lu}*)$/u;
 const DETAIL_SEPARATOR = ' · ';
 /** Bounds the work per line; no drink needs more to be identified. */
 const MAX_TEXT_LENGTH = 400;
-
-function removeStrengths(text: string): string {
-  const strength = findStrength(text);
-  if (!strength) return text;
-  const rest = text.slice(strength.index + strength.text.length);
-  return `${text.slice(0, strength.index)}, ${removeStrengths(rest)}`;
-}
-
-/** Replaces each strength and volume with a comma, since it separates the text around it. */
-function removeFigures(text: string): string {
-  if (!/\d/.test(text)) return text;
-  return removeStrengths(text).replace(/\d[\d.,]* ?[a-z]{1,3}\b/gi, (figure) =>
-    isVolume(figure.replace(' ', '')) ? ',' : figure,
-  );
-}
 
 export function readLines(lines: readonly MenuLine[]): ListedDrink[] {
   const details = lines.map(({ detail }) => (detail ? detail.split(DETAIL_SEPARATOR) : []));
   return lines.map((line, index) => {
     const { text, price } = splitPrice(truncateText(line.text, MAX_TEXT_LENGTH));
+    const [, name = text, description] = INLINE_DESCRIPTION.exec(text) ?? [];
     const listedDrink: ListedDrink = {
-      text: removeFigures(text),
+      text: removeFigures(name),
       price: price ?? line.price,
       hasStrength: findStrength(`${text} ${line.detail ?? ''}`) !== undefined,
-      continuations: [],
+      continuations: description ? [description] : [],
       headings: [],
     };
     for (const part of details[index] ?? []) {

@@ -4,7 +4,7 @@ function toWordSet(words: string): ReadonlySet<string> {
 
 /** Articles, prepositions and conjunctions, which stay lowercase inside a name. */
 export const CONNECTIVES = toWordSet(`
-  a and au aux by d da das de degli dei del della delle der des di do du e el en et from il l la las
+  a and au aux by d da das de degli dei del dell della delle der des di do du e el en et from il l la las
   le les los of sur the und van vom von y
 `);
 
@@ -19,18 +19,23 @@ export const COMPANY_WORDS = toWordSet(`
 
 /** Appellation classes, dietary marks and packaging: they never tell two drinks apart. */
 export const LISTING_WORDS = toWordSet(`
-  aoc aop ava bin bio bottle bottled btl can cans doc doca docg dop draft draught gf glass igp igt
-  keg magnum nv organic pint ve vegan vegetarian vg vin vino
+  aoc aop ava bin bio bottle bottled btl can cans cuvee doc doca docg dop draft draught gf glass igp igt
+  keg magnum monopole nv organic pint vdf ve vegan vegetarian vg vin vino vinos vins
+`);
+
+const NATIONALITIES = toWordSet(`
+  american argentinian australian austrian belgian british canadian chilean czech dutch english
+  french german greek irish italian japanese mexican portuguese scottish spanish turkish
 `);
 
 /** Words that tell a producer's drinks apart, even where the rest of the name is the same. */
 export const QUALIFIERS = toWordSet(`
   anejo auslese barrel black blue classico crianza cru ddh double extra feinherb gold gran grand
-  imperial kabinett light lite nitro platinum premier reposado reserva reserve riserva roble session
-  silver spatlese superieur superiore triple trocken villages vs vsop xo zero
+  imperial kabinett light lite nitro platinum premier reposado reserva reserve riserva roble rosado
+  rosato rose session silver spatlese superieur superiore triple trocken villages vs vsop xo zero
 `);
 
-const FILLERS = new Set([...CONNECTIVES, ...COMPANY_WORDS, ...LISTING_WORDS]);
+const FILLERS = new Set([...CONNECTIVES, ...COMPANY_WORDS, ...LISTING_WORDS, ...NATIONALITIES]);
 
 /** True for a word whose presence or absence says nothing about which drink is meant. */
 export function isFiller(token: string): boolean {

@@ -3,11 +3,15 @@ import { isVintageToken } from '../dictionary/isVintageToken';
 import { isDescriptor, type Term } from '../dictionary/term';
 import type { Category } from '../drink';
 import { foldConfusables } from './compareTokens';
+import { repairTokens } from './repairTokens';
 import { tokenizeName } from './tokenizeName';
 import { isFiller, QUALIFIERS } from './vocabulary';
 
-/** A `descriptor` is part of a grape, style or region; a `proper` word is any other. */
-export type WordRole = 'proper' | 'number' | 'qualifier' | 'descriptor' | 'filler';
+/**
+ * A `descriptor` is part of a grape, style or region, and a `keyword` is another word of the trade
+ * ("Old Vine"). A `proper` word is in no list, so it must be the name of a producer or a drink.
+ */
+export type WordRole = 'filler' | 'number' | 'qualifier' | 'descriptor' | 'keyword' | 'proper';
 
 export interface Word {
   token: string;
@@ -19,28 +23,13 @@ export interface Word {
 }
 
 const NUMBER = /^\d+$/;
-const MISREAD_DIGIT = /(?<!\d)[01](?=[a-z])/g;
-
-/** Reads "Ries1ing" as a dictionary word, where OCR took a letter for a digit. */
-export function repairTokens(tokens: readonly string[]): string[] {
-  return tokens.map((token, index) => {
-    if (token.search(MISREAD_DIGIT) === -1) return token;
-    const readings = ['i', 'l'].map((letter) =>
-      token.replace(MISREAD_DIGIT, (digit) => (digit === '0' ? 'o' : letter)),
-    );
-    const isInTerm = (reading: string): boolean =>
-      findTerms([tokens[index - 1] ?? '', reading, ...tokens.slice(index + 1, index + 3)]).some(
-        ({ startIndex, endIndex }) => startIndex <= 1 && endIndex > 1,
-      );
-    return readings.find(isInTerm) ?? token;
-  });
-}
 
 function getRole(token: string, category: Category, term?: Term): WordRole {
   if (isFiller(token) || isVintageToken(token, category)) return 'filler';
   if (NUMBER.test(token)) return 'number';
   if (QUALIFIERS.has(token)) return 'qualifier';
-  return term ? 'descriptor' : 'proper';
+  if (!term || term.kind === 'brand') return 'proper';
+  return term.kind === 'keyword' ? 'keyword' : 'descriptor';
 }
 
 /** Splits `text` into words, and gives each its role in the name of a drink of `category`. */
@@ -48,12 +37,33 @@ export function readWords(text: string, category: Category): Word[] {
   const tokens = repairTokens(tokenizeName(text));
   const terms = new Array<Term | undefined>(tokens.length);
   for (const { term, startIndex, endIndex } of findTerms(tokens, category)) {
-    if (isDescriptor(term)) terms.fill(term, startIndex, endIndex);
+    terms.fill(term, startIndex, endIndex);
   }
-  return tokens.map((token, index) => ({
-    token,
-    foldedToken: foldConfusables(token),
-    role: getRole(token, category, terms[index]),
-    term: terms[index],
-  }));
+  return tokens.map((token, index) => {
+    const term = terms[index];
+    return {
+      token,
+      foldedToken: foldConfusables(token),
+      role: getRole(token, category, term),
+      term: term && isDescriptor(term) ? term : undefined,
+    };
+  });
+}
+
+export function isSignificant(word: Word): boolean {
+  return word.role !== 'filler';
+}
+
+export function isProper(word: Word): boolean {
+  return word.role === 'proper';
+}
+
+/** True for a single Latin letter, which is an initial, a dietary mark or an OCR error. */
+export function isInitial({ token }: Word): boolean {
+  return token.length === 1 && token >= 'a' && token <= 'z';
+}
+
+/** Returns the distinct terms that `words` are part of, in order. */
+export function getWordTerms(words: readonly Word[]): Term[] {
+  return [...new Set(words.map(({ term }) => term))].filter((term) => term !== undefined);
 }

@@ -25,6 +25,11 @@ export function expandTerms(terms: readonly Term[]): Feature[] {
   return [...features];
 }
 
+/** A term has a category or is a country or state; free text is neither. */
+export function isDictionaryFeature(feature: Feature): boolean {
+  return feature.category !== undefined || feature.isGeneric === true;
+}
+
 function readField(kind: DescriptorKind, text: string, category: Category): Term[] {
   const terms = (kind === 'style' ? findTermsInStyle : findTermsInText)(text, category);
   const descriptors = terms.filter(isDescriptor);

@@ -177,6 +177,7 @@ export const FRENCH_REGIONS: RegionTable = {
     ['Terrasses du Larzac', 'Syrah, Grenache'],
     ['Picpoul de Pinet', 'Picpoul'],
     ['Limoux'],
+    ['Blanquette de Limoux', 'Mauzac', 'Sparkling'],
     ["Pays d'Oc"],
     ["Pays d'Hérault"],
   ],
@@ -188,7 +189,7 @@ export const FRENCH_REGIONS: RegionTable = {
     ['Côtes Catalanes'],
   ],
   Jura: [['Arbois'], ['Château-Chalon', 'Savagnin', 'Vin Jaune']],
-  Savoie: [['Apremont', 'Jacquère'], ['Chignin']],
+  Savoie: [['Apremont', 'Jacquère'], ['Chignin'], ['Chignin-Bergeron', 'Roussanne']],
   Corsica: [['Patrimonio'], ['Ajaccio']],
   'South West France': [
     ['Cahors', 'Malbec'],

@@ -1,0 +1,21 @@
+import { findStrength, isVolume } from '../menu/figures';
+
+const DIGIT = /\d/;
+const NUMBER_WITH_UNIT = /\b\d[\d.,]{0,7} ?[a-z]{1,3}\b/gi;
+/** A strength without its unit: "(4.8)". */
+const BRACKETED_DECIMAL = /\(\d{1,2}[.,]\d\)/g;
+
+function removeStrengths(text: string): string {
+  const strength = findStrength(text);
+  if (!strength) return text;
+  const rest = text.slice(strength.index + strength.text.length);
+  return `${text.slice(0, strength.index)}, ${removeStrengths(rest)}`;
+}
+
+/** Replaces each strength and volume with a comma, since it separates the text around it. */
+export function removeFigures(text: string): string {
+  if (!DIGIT.test(text)) return text;
+  return removeStrengths(text)
+    .replace(BRACKETED_DECIMAL, ',')
+    .replace(NUMBER_WITH_UNIT, (figure) => (isVolume(figure.replace(' ', '')) ? ',' : figure));
+}

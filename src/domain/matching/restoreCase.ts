@@ -1,0 +1,36 @@
+import { findTermsInText } from '../dictionary/findTerms';
+import { CONNECTIVES } from './vocabulary';
+
+/** A run of letters and digits, with its possessive ending. */
+const WORD = /[\p{L}\p{M}\p{N}]+(?:['’][sS]\b)?/gu;
+/** Initials without a vowel, a Roman numeral, or a code with a digit. */
+const ABBREVIATION = /^(?:[B-DF-HJ-NP-TV-XZ]+|[IVX]+)$|\d/;
+const SHORTENED_WORD = /^(?:ST|MT|DR|MR|MRS|CH)$/;
+/** Articles usually start a name ("La Crema"), so they keep their capital. */
+const ARTICLE = /^(?:a|el|il|l|la|las|le|les|los)$/;
+/** A shorter word in capitals is more likely initials than emphasis. */
+const MIN_EMPHASIZED_LENGTH = 4;
+
+function isAcronym(word: string): boolean {
+  if (ABBREVIATION.test(word)) return !SHORTENED_WORD.test(word);
+  return findTermsInText(word).some(({ spellings }) => spellings.includes(word));
+}
+
+function isEmphasized(word: string): boolean {
+  return word.length >= MIN_EMPHASIZED_LENGTH && word === word.toUpperCase() && !isAcronym(word);
+}
+
+function toTitleCase(word: string, offset: number): string {
+  if (word !== word.toUpperCase()) return word;
+  const lowercase = word.toLowerCase();
+  if (offset > 0 && CONNECTIVES.has(lowercase) && !ARTICLE.test(lowercase)) return lowercase;
+  return isAcronym(word) ? word : word.charAt(0) + word.slice(1).toLowerCase();
+}
+
+/** Rewrites a name that a menu sets in capitals, or all in lowercase, as a label would print it. */
+export function restoreCase(name: string): string {
+  if (name === name.toLowerCase()) {
+    return name.replace(WORD, (word, offset: number) => toTitleCase(word.toUpperCase(), offset));
+  }
+  return name.match(WORD)?.some(isEmphasized) ? name.replace(WORD, toTitleCase) : name;
+}
