@@ -1,5 +1,6 @@
 import { joinFrames } from '../recognizedPage';
 import { computeShare, sliceWindow, splitWhere } from './arrays';
+import { measureVerticalOffset } from './box';
 import type { Cell } from './describeCells';
 import { chainBaselines } from './neighbors';
 import { isLarger } from './typography';
@@ -16,16 +17,25 @@ type ColumnKind = (typeof COLUMN_KINDS)[number];
 /** A cell, and the share of each kind of cell in its column. */
 interface ProfiledCell {
   cell: Cell;
-  shares: Record<ColumnKind | 'priced', number>;
+  shares: Record<ColumnKind | 'priced' | 'level', number>;
+}
+
+interface CellRelations {
+  notes: Set<Cell>;
+  /** The cells that are exactly level with the cell on their left, as those of a table are. */
+  levelCells: Set<Cell>;
 }
 
 const COLUMN_WINDOW_RADIUS = 48;
 /** By how much a column's share of one kind must exceed another column's to set it apart. */
 const MIN_KIND_CONTRAST = 0.4;
 /** A column with this fraction of the prices of the columns on its right has prices of its own. */
-const MIN_RELATIVE_PRICE_SHARE = 0.35;
+const MIN_RELATIVE_PRICE_SHARE = 0.25;
 /** Low enough for a table whose rows have three lines and one price. */
 const MIN_PRICED_TABLE_SHARE = 0.25;
+/** In line heights. */
+const MAX_LEVEL_OFFSET = 0.3;
+const MIN_LEVEL_SHARE = 0.45;
 const MIN_TABLE_ROW_COUNT = 2;
 const MAX_TABLE_COLUMN_COUNT = 8;
 
@@ -37,13 +47,19 @@ function sharesColumn(cell: Cell, other: Cell | undefined): boolean {
   );
 }
 
-function isNote(cell: Cell, leftCell: Cell | undefined): boolean {
-  return (
-    leftCell !== undefined && (isLarger(leftCell, cell) || (cell.isProse && !leftCell.isProse))
-  );
+function isNote(cell: Cell, leftCell: Cell): boolean {
+  return isLarger(leftCell, cell) || (cell.isProse && !leftCell.isProse);
 }
 
-function profileChain(chain: Cell[], nearbyCells: Cell[], notes: Set<Cell>): ProfiledCell[] {
+function isLevel(cell: Cell, leftCell: Cell): boolean {
+  return measureVerticalOffset(cell, leftCell) <= MAX_LEVEL_OFFSET;
+}
+
+function profileChain(
+  chain: Cell[],
+  nearbyCells: Cell[],
+  { notes, levelCells }: CellRelations,
+): ProfiledCell[] {
   return chain.map((cell, index) => {
     const column = nearbyCells.filter(
       (other) =>
@@ -54,6 +70,7 @@ function profileChain(chain: Cell[], nearbyCells: Cell[], notes: Set<Cell>): Pro
     const tableColumn = column.length < MIN_TABLE_ROW_COUNT ? [] : column;
     const shares = {
       priced: computeShare(column, (other) => other.price !== undefined),
+      level: computeShare(column, (other) => levelCells.has(other)),
       generic: computeShare(tableColumn, (other) => other.isGeneric),
       dated: computeShare(tableColumn, (other) => other.isDated),
       note: computeShare(tableColumn, (other) => notes.has(other)),
@@ -62,8 +79,10 @@ function profileChain(chain: Cell[], nearbyCells: Cell[], notes: Set<Cell>): Pro
   });
 }
 
-function splitAfterPrices(chain: ProfiledCell[]): ProfiledCell[][] {
-  return splitWhere(chain, ({ cell, shares }, _next, index) => {
+/** Splits `chain` after each column that has prices, and where two columns are out of step. */
+function splitBetweenLists(chain: ProfiledCell[]): ProfiledCell[][] {
+  return splitWhere(chain, ({ cell, shares }, next, index) => {
+    if (next.shares.level < MIN_LEVEL_SHARE) return true;
     const laterShares = chain
       .slice(index, index + MAX_TABLE_COLUMN_COUNT)
       .map((later) => later.shares.priced);
@@ -119,13 +138,17 @@ function joinCells(cells: Cell[]): Row {
 export function buildRows(cells: Cell[]): Row[] {
   const chains = chainBaselines(cells);
   const cellIndexes = new Map<Cell | undefined, number>(cells.map((cell, index) => [cell, index]));
-  const notes = new Set(
-    chains.flatMap((chain) => chain.filter((cell, index) => isNote(cell, chain[index - 1]))),
-  );
+  const findRelated = (isRelated: (cell: Cell, leftCell: Cell) => boolean): Set<Cell> =>
+    new Set(
+      chains.flatMap((chain) =>
+        chain.slice(1).filter((cell, index) => isRelated(cell, chain[index] ?? cell)),
+      ),
+    );
+  const relations = { notes: findRelated(isNote), levelCells: findRelated(isLevel) };
   return chains.flatMap((chain) => {
     if (chain.length === 1) return joinCells(chain);
     const nearbyCells = sliceWindow(cells, cellIndexes.get(chain[0]) ?? 0, COLUMN_WINDOW_RADIUS);
-    return splitAfterPrices(profileChain(chain, nearbyCells, notes)).flatMap((run) => {
+    return splitBetweenLists(profileChain(chain, nearbyCells, relations)).flatMap((run) => {
       const cellCount = countCellsPerRow(run);
       const runCells = run.map(({ cell }) => cell);
       return splitWhere(runCells, (_previous, _cell, index) => index % cellCount === 0).map(

@@ -1,8 +1,9 @@
 import { joinFrames } from '../recognizedPage';
 import { computeShare } from './arrays';
-import type { Cell, Row } from './buildRows';
+import type { Row } from './buildRows';
+import type { Cell } from './describeCells';
 import { findStrength, findVintage } from './figures';
-import type { Block } from './groupRows';
+import type { Block } from './block';
 import { joinDetail, type MenuEntry, type ParsedMenuPage } from './menuEntry';
 import { scopeHeadings, type Headings } from './scopeHeadings';
 import { selectDrinks } from './selectDrinks';
@@ -16,14 +17,18 @@ const MAX_NAME_CELL_COUNT = 2;
 /** The share of first rows like "Pinot Noir" from which the second rows hold the names. */
 const MIN_GENERIC_SHARE = 0.3;
 const MIN_NAME_LENGTH = 3;
+const BLEND = /%[^%]*%/;
+const DIETARY_MARK = / \((?:v|ve|vg|gf)\)/gi;
 const TRAILING_SEPARATOR = /[\s,;:(|•·©~–—-]{1,6}$/;
 
 /** Returns the rows of `block` that spell the drink's name, in order. */
 function selectNameRows({ rows: [firstRow, secondRow] }: Block, leadsWithTypes: boolean): Row[] {
-  if (!secondRow || secondRow.isProse) return [firstRow];
+  if (!secondRow || secondRow.isProse || BLEND.test(secondRow.text)) return [firstRow];
+  const completesName =
+    secondRow.price !== undefined ||
+    (secondRow.isGeneric && secondRow.hasGrape && !firstRow.hasTerm);
   const isWrapped =
-    endsInConnective(firstRow.text) ||
-    (secondRow.price !== undefined && haveSameTypography(firstRow, secondRow));
+    endsInConnective(firstRow.text) || (completesName && haveSameTypography(firstRow, secondRow));
   const startsWithType = firstRow.isGeneric || (leadsWithTypes && firstRow.hasTerm);
   return isWrapped || (startsWithType && !secondRow.isGeneric) ? [firstRow, secondRow] : [firstRow];
 }
@@ -54,7 +59,12 @@ function composeEntry(block: Block, nameRows: Row[], headings: Headings): MenuEn
   const { rows, price = headings.price } = block;
   const cells = rows.flatMap((row) => row.cells);
   const nameCells = nameRows.flatMap(selectNameCells);
-  const { name, remainder } = splitAtStrength(nameCells.map((cell) => cell.text).join(' '));
+  const { name, remainder } = splitAtStrength(
+    nameCells
+      .map((cell) => cell.text)
+      .join(' ')
+      .replace(DIETARY_MARK, ''),
+  );
   const vintage = cells
     .map((cell) => cell.vintage ?? (cell.isProse ? undefined : findVintage(cell.text)))
     .find(Boolean);

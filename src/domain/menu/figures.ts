@@ -1,9 +1,13 @@
 /** Recognizers for the numbers on a menu that are not prices: vintages, strengths and servings. */
 
 const VINTAGE = /(?:^|[\s(,])((?:19|20)\d\d|['’‘]\d\d|N\.?V\.?)(?=$|[\s),])/;
-/** "5.2%", "5.2 ABV", "ABV: 5.2%" or "40 IBU". */
-const STRENGTH =
-  /\b(?:abv|ibu|alc)[.:]? ?\d{1,3}(?:[.,]\d\d?)? ?%?|<?\b[1-6]?\d(?:[.,]\d\d?)? ?(?:%(?: ?(?:abv|vol|alc)\b)?|abv\b)|\b\d{1,3} ?(?:abv|ibus?)\b/i;
+const STRENGTH_FORMS = [
+  /\b(?:abv|ibu|alc)[.:]? ?\d{1,3}(?:[.,]\d\d?)? ?%?/, // ABV: 5.2%
+  /<?\b[1-6]?\d(?:[.,]\d\d?)? ?%(?: ?(?:abv|vol|alc)\b)?/, // 5.2%
+  /\b\d[\w.,]{0,4} ?(?:abv|ibus?)\b/, // 5.2 ABV, also with a misread digit
+  /\(\d\d?[.,]\d\)/, // (5.2)
+];
+const STRENGTH = new RegExp(STRENGTH_FORMS.map((form) => form.source).join('|'), 'i');
 /** OCR often reads the "l" of a unit as "i", "1" or "!", and the "o" as "0". */
 const VOLUME = /^\d{1,4}(?:[.,]\d{1,3})?(?:[mcd][li!]|m1|[o0]z|l|ltr?)$/i;
 const UNIT = /^(?:[mc]l|oz)$/i;

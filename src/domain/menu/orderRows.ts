@@ -14,6 +14,8 @@ export interface OrderedRow extends Row {
 const MAX_SIDE_BY_SIDE_OFFSET = 1.5;
 /** Each level halves the columns, or splits off one of them. */
 const MAX_SPLIT_DEPTH = 6;
+/** One pair of rows side by side is a note in the margin, not a second column. */
+const MIN_PAIR_COUNT = 2;
 
 /** Maps each row that has another beside it on the right to the nearest such row. */
 function pairAdjacentRows(rows: Row[]): Map<Row, Row> {
@@ -29,7 +31,7 @@ function pairAdjacentRows(rows: Row[]): Map<Row, Row> {
   return pairs;
 }
 
-/** Returns the x position that separates the most pairs and runs through the fewest rows. */
+/** Returns the x position that separates the most pairs. */
 function findGutter(pairs: Map<Row, Row>): number | undefined {
   const events = [...pairs].flatMap(([left, right]) => [
     { x: left.right, change: 1 },
@@ -38,7 +40,7 @@ function findGutter(pairs: Map<Row, Row>): number | undefined {
   events.sort((first, second) => first.x - second.x);
   let gutter: number | undefined;
   let pairCount = 0;
-  let maxPairCount = 0;
+  let maxPairCount = MIN_PAIR_COUNT - 1;
   for (const { x, change } of events) {
     if (pairCount > maxPairCount) [gutter, maxPairCount] = [x, pairCount];
     pairCount += change;
@@ -56,6 +58,7 @@ function sortByColumn(rows: Row[], depth: number): Row[] {
     row.left < gutter - row.height && row.right > gutter && !pairedRows.has(row);
   const bands = splitWhere(rows, (previous, row) => spansGutter(previous) || spansGutter(row));
   return bands.flatMap((band) => {
+    if (!band.some((row) => pairedRows.has(row))) return band;
     const leftRows = band.filter((row) => getCenterX(row) < gutter);
     const rightRows = band.filter((row) => getCenterX(row) >= gutter);
     return [...sortByColumn(leftRows, depth + 1), ...sortByColumn(rightRows, depth + 1)];

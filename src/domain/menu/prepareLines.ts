@@ -5,11 +5,27 @@ import { splitPrice } from './price';
 
 /** No printed line is longer. The limit bounds the cost of every later stage per line. */
 const MAX_LINE_LENGTH = 400;
+const MIN_SPACED_LETTER_COUNT = 3;
 /** A price with a currency sign or two decimals, then the capitalized word after it. */
 const INNER_PRICE = /(?:[$£€]\d{1,4}(?:[.,]\d\d)?|\d ?€|\d[.,]\d\d) (?=(\p{Lu}\p{L}{1,20}))/gu;
 
 function isUsable({ text, frame: { left, top, width, height } }: RecognizedLine): boolean {
   return text.trim() !== '' && Number.isFinite(left + top + width + height);
+}
+
+/** OCR returns a heading with wide letter spacing in pieces: "W HI T E". */
+function isLetterSpaced(text: string): boolean {
+  const pieces = text.split(' ');
+  const singleLetterCount = pieces.filter((piece) => /^\p{Lu}$/u.test(piece)).length;
+  return (
+    singleLetterCount >= Math.max(MIN_SPACED_LETTER_COUNT, pieces.length / 3) &&
+    !/[\p{Ll}\d]/u.test(text)
+  );
+}
+
+function cleanText(rawText: string): string {
+  const text = truncateText(rawText.trim(), MAX_LINE_LENGTH);
+  return isLetterSpaced(text) ? text.replace(/(\p{Lu}) (?=\p{Lu})/gu, '$1') : text;
 }
 
 function sliceLine({ text, frame }: RecognizedLine, start: number, end: number): RecognizedLine {
@@ -40,6 +56,6 @@ function splitAfterInnerPrices(line: RecognizedLine): RecognizedLine[] {
 export function prepareLines(lines: readonly RecognizedLine[]): RecognizedLine[] {
   return lines
     .filter(isUsable)
-    .map(({ text, frame }) => ({ text: truncateText(text.trim(), MAX_LINE_LENGTH), frame }))
+    .map(({ text, frame }) => ({ text: cleanText(text), frame }))
     .flatMap(splitAfterInnerPrices);
 }

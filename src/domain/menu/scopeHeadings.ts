@@ -1,5 +1,6 @@
-import type { Cell, Row } from './buildRows';
-import type { Block } from './groupRows';
+import type { Row } from './buildRows';
+import type { Cell } from './describeCells';
+import type { Block } from './block';
 import { isMoreProminent } from './typography';
 
 export interface Headings {

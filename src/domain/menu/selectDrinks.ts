@@ -1,6 +1,7 @@
 import { holdsForMost, sliceWindow, splitWhere } from './arrays';
 import { areAligned } from './box';
-import type { Block } from './groupRows';
+import type { Block } from './block';
+import { hasPrice } from './rowPatterns';
 import { haveSameSize, haveSameTypography } from './typography';
 
 const BLOCK_WINDOW_RADIUS = 8;
@@ -36,13 +37,14 @@ function fitsUnpricedBlocks(block: Block, others: Block[]): boolean {
 }
 
 function isDrink(block: Block, index: number, candidates: Block[]): boolean {
-  if (block.price && !block.rows[0].isProse) return true;
+  const [row] = block.rows;
+  if ((hasPrice(block) || row.hasMarker) && !row.isProse) return true;
   const others = sliceWindow(candidates, index, BLOCK_WINDOW_RADIUS).filter(
     (other) => other !== block,
   );
-  const isPriced = (other: Block): boolean => other.price !== undefined;
-  return holdsForMost(others, isPriced)
-    ? fitsPricedBlocks(block, others.filter(isPriced))
+
+  return holdsForMost(others, hasPrice)
+    ? fitsPricedBlocks(block, others.filter(hasPrice))
     : fitsUnpricedBlocks(block, others);
 }
 
@@ -59,8 +61,6 @@ function dropOffTopicBlocks(section: Block[]): Block[] {
 export function selectDrinks(blocks: Block[]): Block[] {
   return splitWhere(blocks, (_previous, block) => block.role === 'heading')
     .flatMap(dropOffTopicBlocks)
-    .filter(
-      ({ role, price, rows }) => role !== 'heading' && (price !== undefined || !rows[0].isProse),
-    )
+    .filter((block) => block.role !== 'heading' && (hasPrice(block) || !block.rows[0].isProse))
     .filter(isDrink);
 }

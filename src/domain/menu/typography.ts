@@ -15,6 +15,7 @@ const WIDE_CHARACTER = /[mw%&A-HJ-ZÀ-Þ]/g;
 const NARROW_WIDTH = 0.55;
 const WIDE_WIDTH = 1.3;
 const FIRST_WORD = /\p{L}{3,}/u;
+const MIN_MUCH_LARGER_RATIO = 1.25;
 const MIN_LARGER_RATIO = 1.06;
 const MIN_LARGER_AREA_RATIO = 1.22;
 
@@ -44,16 +45,18 @@ export function isLarger(first: Typography, second: Typography): boolean {
   );
 }
 
+function isMuchLarger(first: Typography, second: Typography): boolean {
+  return isLarger(first, second) && first.letterWidth > MIN_MUCH_LARGER_RATIO * second.letterWidth;
+}
+
 export function haveSameSize(first: Typography, second: Typography): boolean {
   return !isLarger(first, second) && !isLarger(second, first);
 }
 
-/** True if `first` is larger than `second`, or the only one in capitals at the same size. */
+/** True if `first` is the larger line, or the only one in capitals and not much smaller. */
 export function isMoreProminent(first: Typography, second: Typography): boolean {
-  return (
-    isLarger(first, second) ||
-    (first.isUppercase && !second.isUppercase && !isLarger(second, first))
-  );
+  if (first.isUppercase === second.isUppercase) return isLarger(first, second);
+  return first.isUppercase ? !isMuchLarger(second, first) : isMuchLarger(first, second);
 }
 
 export function haveSameTypography(first: Typography, second: Typography): boolean {

@@ -1,0 +1,72 @@
+import { computeShare, sliceWindow, splitWhere } from './arrays';
+import { getRowContext, isTitle, standsOut } from './openers';
+import type { OrderedRow } from './orderRows';
+import { hasPrice } from './rowPatterns';
+import { haveSameTypography, isMoreProminent } from './typography';
+
+export type OpenerRole = 'heading' | 'name';
+
+interface Section {
+  opener: OrderedRow;
+  /** The rows up to the next opener. */
+  followers: OrderedRow[];
+}
+
+const SECTION_WINDOW_RADIUS = 8;
+/** The share of look-alike openers with several drinks under them that makes them all headings. */
+const MIN_HEADING_SHARE = 0.34;
+/** A drink has at most this many rows of one type size under its name: a producer and a region. */
+const MAX_DETAIL_ROW_COUNT = 2;
+
+/** Counts the rows that would be drinks if the opener were a heading. */
+function countDrinks({ followers }: Section): number {
+  const pricedCount = followers.filter(hasPrice).length;
+  if (pricedCount > 0) return pricedCount;
+  const names = followers.filter((row) => !row.isProse);
+  const datedCount = names.filter((row) => row.isDated).length;
+  const lookAlikes = names.filter((row) => names[0] && haveSameTypography(row, names[0]));
+  const ownNameCount = lookAlikes.filter((row) => !row.isGeneric).length;
+  if (datedCount > 0 && ownNameCount <= MAX_DETAIL_ROW_COUNT + datedCount) return datedCount;
+  return lookAlikes.length > MAX_DETAIL_ROW_COUNT ? lookAlikes.length : ownNameCount;
+}
+
+function hasSeveralDrinks(section: Section): boolean {
+  return countDrinks(section) > 1;
+}
+
+function isHeading(section: Section, index: number, sections: Section[]): boolean {
+  const { opener, followers } = section;
+  const [firstFollower, secondFollower] = followers;
+  if (opener.isDated) return false;
+  if (!firstFollower) {
+    const nextOpener = sections[index + 1]?.opener;
+    return opener.isGeneric || !nextOpener || isMoreProminent(opener, nextOpener);
+  }
+  if (firstFollower.hasMarker || opener.isOffTopic) return true;
+  const hasPricedDescription = firstFollower.isProse && hasPrice(firstFollower);
+  if (hasPricedDescription && !hasPrice(secondFollower)) return false;
+  if (opener.isGeneric && hasSeveralDrinks(section)) return true;
+  const peers = sliceWindow(sections, index, SECTION_WINDOW_RADIUS).filter(
+    (peer) => peer.followers.length > 0 && haveSameTypography(opener, peer.opener),
+  );
+  return computeShare(peers, hasSeveralDrinks) >= MIN_HEADING_SHARE;
+}
+
+/**
+ * Returns the role of each of `rows` that is an opener. A producer's name above one priced line
+ * could be a heading or a drink's first line, so the openers that look alike decide together: they
+ * are headings if enough of them have several drinks under them.
+ */
+export function assignRoles(rows: OrderedRow[]): (OpenerRole | undefined)[] {
+  const contexts = rows.map(getRowContext);
+  const titles = contexts.filter(isTitle).map(({ row }) => row);
+  const openers = new Set([...titles, ...contexts.filter(standsOut).map(({ row }) => row)]);
+  const sections = splitWhere(rows, (_previous, row) => openers.has(row)).flatMap(
+    ([opener, ...followers]) => (opener && openers.has(opener) ? [{ opener, followers }] : []),
+  );
+  const headings = new Set([...titles, ...sections.filter(isHeading).map(({ opener }) => opener)]);
+  return rows.map((row) => {
+    if (headings.has(row)) return 'heading';
+    return openers.has(row) ? 'name' : undefined;
+  });
+}

@@ -1,0 +1,104 @@
+/** An opener is a row that leads the rows below it, as their heading or as their drink's name. */
+import { computeMedian, holdsForMost } from './arrays';
+import { areAligned } from './box';
+import type { OrderedRow } from './orderRows';
+import {
+  findNearbyRows,
+  hasPrice,
+  isNearerNext,
+  isNearerPrevious,
+  isWiderPitch,
+  recursEveryFewRows,
+} from './rowPatterns';
+import { haveSameTypography, isLarger, isMoreProminent } from './typography';
+
+interface RowContext {
+  row: OrderedRow;
+  /** Absent at the top of a column. */
+  previous?: OrderedRow;
+  /** Absent at the bottom of a column. */
+  next?: OrderedRow;
+  afterNext?: OrderedRow;
+  nearbyRows: OrderedRow[];
+}
+
+export function getRowContext(row: OrderedRow, index: number, rows: OrderedRow[]): RowContext {
+  return {
+    row,
+    previous: Number.isFinite(row.pitchAbove) ? rows[index - 1] : undefined,
+    next: Number.isFinite(row.pitchBelow) ? rows[index + 1] : undefined,
+    afterNext: rows[index + 2],
+    nearbyRows: findNearbyRows(rows, index),
+  };
+}
+
+function isUnpricedName(row: OrderedRow | undefined): boolean {
+  return row !== undefined && !hasPrice(row) && !row.isProse && !row.isGeneric;
+}
+
+/** True if the row looks like the second line of the drink above: "Wheat Beer", "Rioja". */
+function isSecondLine({ previous, row }: RowContext): boolean {
+  if (!previous || previous.isSectionTitle) return false;
+  if (isNearerPrevious(row)) return !isMoreProminent(row, previous);
+  return (
+    !row.isSectionTitle && !previous.isGeneric && isLarger(previous, row) && !isNearerNext(row)
+  );
+}
+
+/** True if the row's words make it a heading: "On Tap", "Cans $4", "Rioja" above priced names. */
+export function isTitle(context: RowContext): boolean {
+  const { row, next, afterNext } = context;
+  if (row.hasMarker || row.isProse || row.isDated || isSecondLine(context)) return false;
+  if (hasPrice(row)) return row.isSectionTitle && isUnpricedName(next) && isUnpricedName(afterNext);
+  if (row.isSectionTitle) return true;
+  if (row.text.endsWith(':')) return hasPrice(next) || next?.isProse === true;
+  return (row.isGeneric || row.isOffTopic) && hasPrice(next) && hasPrice(afterNext);
+}
+
+/** True if the row is set and spaced like the priced rows around it: OCR missed its price. */
+function resemblesPricedRows({ previous, row, nearbyRows }: RowContext): boolean {
+  const pricedRows = nearbyRows.filter((other) => hasPrice(other) && !other.isProse);
+  const usualPitch = computeMedian(pricedRows.map((other) => other.pitchAbove)) ?? 0;
+  const isSpacedAlike = previous ? !isWiderPitch(row.pitchAbove, usualPitch) : row.hasTerm;
+  const isLookAlike = (other: OrderedRow): boolean =>
+    haveSameTypography(row, other) && areAligned(row, other) && (other.isGeneric || !row.isGeneric);
+  return isSpacedAlike && holdsForMost(pricedRows, isLookAlike);
+}
+
+/** True if the row's type ranks it above the next. Capitals need more evidence: "PBR" is a name. */
+function outranksNext({ row, next, nearbyRows }: RowContext): boolean {
+  if (!next) return false;
+  if (isLarger(row, next)) return true;
+  return (
+    isMoreProminent(row, next) &&
+    (row.isGeneric ||
+      !isUnpricedName(next) ||
+      next.isDated ||
+      recursEveryFewRows(nearbyRows, (other) => other.isUppercase))
+  );
+}
+
+/** True if the row and the next one form a pair, with a wider space before the next such pair. */
+function startsPair({ row, next, afterNext }: RowContext): boolean {
+  if (!next || !afterNext) return false;
+  return haveSameTypography(row, afterNext) && isNearerPrevious(next);
+}
+
+/** True if the row's type or spacing makes it an opener, whatever its words. */
+export function standsOut(context: RowContext): boolean {
+  const { previous, row, next } = context;
+  if (!next || hasPrice(row) || row.hasMarker || row.isProse) return false;
+  if (row.isDated && next.isDated && !isLarger(row, next)) return false;
+  if (resemblesPricedRows(context)) return false;
+
+  // The space under a heading is wide whatever follows, so there the rows below must decide.
+  const leadsNext = hasPrice(next) || outranksNext(context) || startsPair(context);
+  if (!previous || previous.isSectionTitle) return leadsNext;
+  if (isLarger(row, next) && isLarger(row, previous)) return true;
+  if (isMoreProminent(previous, row)) return leadsNext && isNearerNext(row);
+  if (isNearerNext(row)) return true;
+
+  const wrapsPrevious =
+    haveSameTypography(previous, row) && isWiderPitch(previous.pitchAbove, row.pitchAbove);
+  return outranksNext(context) && !wrapsPrevious && !isNearerPrevious(row);
+}
