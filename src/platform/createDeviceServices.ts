@@ -1,3 +1,4 @@
+import { Switch } from 'react-native';
 import { systemClock } from '../services/clock';
 import type { Services } from '../services/services';
 import { createDeviceDatabase } from './createDeviceDatabase';
@@ -29,6 +30,7 @@ export function createDeviceServices(): Services {
     random: deviceRandom,
     SafeAreaProvider: DeviceSafeAreaProvider,
     sharing: deviceSharing,
+    Switch,
     systemSettings: deviceSystemSettings,
     textRecognizer: deviceTextRecognizer,
   };
