@@ -1,8 +1,8 @@
 import { computeShare, sliceWindow, splitWhere } from './arrays';
 import { getRowContext, isTitle, standsOut } from './openers';
 import type { OrderedRow } from './orderRows';
-import { hasPrice } from './rowPatterns';
-import { haveSameTypography, isMoreProminent } from './typography';
+import { hasPrice, isNearerNext } from './rowPatterns';
+import { haveSameTypography } from './typography';
 
 export type OpenerRole = 'heading' | 'name';
 
@@ -12,7 +12,7 @@ interface Section {
   followers: OrderedRow[];
 }
 
-const SECTION_WINDOW_RADIUS = 8;
+const SECTION_WINDOW_RADIUS = 16;
 /** The share of look-alike openers with several drinks under them that makes them all headings. */
 const MIN_HEADING_SHARE = 0.34;
 /** A drink has at most this many rows of one type size under its name: a producer and a region. */
@@ -34,21 +34,32 @@ function hasSeveralDrinks(section: Section): boolean {
   return countDrinks(section) > 1;
 }
 
+/** Returns the sections around `sections[index]` whose opener looks like `row`. */
+function findPeers(row: OrderedRow, index: number, sections: Section[]): Section[] {
+  return sliceWindow(sections, index, SECTION_WINDOW_RADIUS).filter((peer) =>
+    haveSameTypography(row, peer.opener),
+  );
+}
+
+/** Of two openers in succession, the name is the one that looks like more of the other openers. */
+function headsNextOpener(opener: OrderedRow, index: number, sections: Section[]): boolean {
+  const next = sections[index + 1]?.opener;
+  if (!next) return true;
+  // Two rows in the same type and at line spacing are one wrapped name.
+  if (haveSameTypography(opener, next)) return isNearerNext(next);
+  return findPeers(opener, index, sections).length <= findPeers(next, index, sections).length;
+}
+
 function isHeading(section: Section, index: number, sections: Section[]): boolean {
   const { opener, followers } = section;
   const [firstFollower, secondFollower] = followers;
   if (opener.isDated) return false;
-  if (!firstFollower) {
-    const nextOpener = sections[index + 1]?.opener;
-    return opener.isGeneric || !nextOpener || isMoreProminent(opener, nextOpener);
-  }
+  if (!firstFollower) return opener.isGeneric || headsNextOpener(opener, index, sections);
   if (firstFollower.hasMarker || opener.isOffTopic) return true;
   const hasPricedDescription = firstFollower.isProse && hasPrice(firstFollower);
   if (hasPricedDescription && !hasPrice(secondFollower)) return false;
   if (opener.isGeneric && hasSeveralDrinks(section)) return true;
-  const peers = sliceWindow(sections, index, SECTION_WINDOW_RADIUS).filter(
-    (peer) => peer.followers.length > 0 && haveSameTypography(opener, peer.opener),
-  );
+  const peers = findPeers(opener, index, sections).filter((peer) => peer.followers.length > 0);
   return computeShare(peers, hasSeveralDrinks) >= MIN_HEADING_SHARE;
 }
 

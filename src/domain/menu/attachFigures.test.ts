@@ -1,5 +1,6 @@
 import {
   buildColumn,
+  buildHeadingRow,
   buildSpacedRow,
   parseEntries,
   parseTexts,
@@ -88,4 +89,14 @@ test('a strength column is detail', () => {
   const lines = buildColumn(['Harbor Pils\t4.8%\t7'], { tabStops: [500, 700] });
 
   expect(parseEntries(lines)).toMatchObject([{ text: 'Harbor Pils', detail: '4.8%', price: '7' }]);
+});
+
+test('a misread decimal point is repaired', () => {
+  expect(parseTextsAndPrices(buildColumn(['Viña Alta\t32:00']))).toEqual([['Viña Alta', '32.00']]);
+});
+
+test('a serving size beside a heading is not its price', () => {
+  const lines = buildColumn([buildHeadingRow('Easy Going\t14 cl'), 'Viña Alta\t5', 'Casa Lume\t6']);
+
+  expect(parseTexts(lines)).toEqual(['Viña Alta', 'Casa Lume']);
 });

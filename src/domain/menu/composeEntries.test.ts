@@ -91,3 +91,11 @@ test('the text that was left out can be restored, except section titles', () => 
     'Please tell us about any allergies',
   ]);
 });
+
+test('a beer and its brewery stay one entry, though both are brands', () => {
+  expect(parseTexts(buildColumn(['Fat Tire, New Belgium\t6']))).toEqual(['Fat Tire, New Belgium']);
+});
+
+test('dietary marks are not part of a name', () => {
+  expect(parseTexts(buildColumn(['Stone Hill Merlot (VG)\t12']))).toEqual(['Stone Hill Merlot']);
+});

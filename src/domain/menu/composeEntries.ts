@@ -8,7 +8,7 @@ import { joinDetail, type MenuEntry, type ParsedMenuPage } from './menuEntry';
 import { scopeHeadings, type Headings } from './scopeHeadings';
 import { selectDrinks } from './selectDrinks';
 import { splitBrandLists } from './splitBrandLists';
-import { haveSameTypography } from './typography';
+import { haveSameTypography, isLarger } from './typography';
 import { endsInConnective } from './wording';
 
 /** A producer and a name. Further cells of a table are context. */
@@ -17,15 +17,18 @@ const MAX_NAME_CELL_COUNT = 2;
 /** The share of first rows like "Pinot Noir" from which the second rows hold the names. */
 const MIN_GENERIC_SHARE = 0.3;
 const MIN_NAME_LENGTH = 3;
+/** "80% Merlot, 20% Cabernet Franc". */
 const BLEND = /%[^%]*%/;
 const DIETARY_MARK = / \((?:v|ve|vg|gf)\)/gi;
 const TRAILING_SEPARATOR = /[\s,;:(|•·©~–—-]{1,6}$/;
 
 /** Returns the rows of `block` that spell the drink's name, in order. */
-function selectNameRows({ rows: [firstRow, secondRow] }: Block, leadsWithTypes: boolean): Row[] {
+function selectNameRows(block: Block, leadsWithTypes: boolean): Row[] {
+  const [firstRow, secondRow, thirdRow] = block.rows;
   if (!secondRow || secondRow.isProse || BLEND.test(secondRow.text)) return [firstRow];
   const completesName =
     secondRow.price !== undefined ||
+    (thirdRow !== undefined && isLarger(secondRow, thirdRow)) ||
     (secondRow.isGeneric && secondRow.hasGrape && !firstRow.hasTerm);
   const isWrapped =
     endsInConnective(firstRow.text) || (completesName && haveSameTypography(firstRow, secondRow));
@@ -55,49 +58,53 @@ function splitAtStrength(text: string): { name: string; remainder?: string } {
   };
 }
 
-function composeEntry(block: Block, nameRows: Row[], headings: Headings): MenuEntry {
-  const { rows, price = headings.price } = block;
-  const cells = rows.flatMap((row) => row.cells);
-  const nameCells = nameRows.flatMap(selectNameCells);
-  const { name, remainder } = splitAtStrength(
-    nameCells
-      .map((cell) => cell.text)
-      .join(' ')
-      .replace(DIETARY_MARK, ''),
-  );
-  const vintage = cells
+function findBlockVintage(cells: Cell[]): string | undefined {
+  return cells
     .map((cell) => cell.vintage ?? (cell.isProse ? undefined : findVintage(cell.text)))
     .find(Boolean);
+}
+
+function listContext(cells: Cell[], nameCells: Set<Cell>): (string | undefined)[] {
   // A description names flavors that are also styles (ruby, rose, port), so it is a last resort.
   const needsDescription = !cells.some((cell) => cell.hasTerm && !cell.isProse);
-  const context = cells.flatMap((cell) => [
-    nameCells.includes(cell) || (cell.isProse && !needsDescription) ? undefined : cell.text,
+  return cells.flatMap((cell) => [
+    nameCells.has(cell) || (cell.isProse && !needsDescription) ? undefined : cell.text,
     needsDescription ? cell.description : undefined,
     cell.strength,
   ]);
+}
+
+function composeEntry(block: Block, headings: Headings, nameCells: Set<Cell>): MenuEntry {
+  const cells = block.rows.flatMap((row) => row.cells);
+  const nameParts = cells.filter((cell) => nameCells.has(cell)).map((cell) => cell.text);
+  const { name, remainder } = splitAtStrength(nameParts.join(' ').replace(DIETARY_MARK, ''));
+  const vintage = findVintage(name) ? undefined : findBlockVintage(cells);
   return {
-    text: [headings.producer, name, findVintage(name) ? undefined : vintage]
-      .filter(Boolean)
-      .join(' '),
-    detail: joinDetail([remainder, ...context, ...headings.titles]),
-    price,
-    frame: rows.map((row) => row.frame).reduce(joinFrames),
+    text: [headings.producer, name, vintage].filter(Boolean).join(' '),
+    detail: joinDetail([remainder, ...listContext(cells, nameCells), ...headings.titles]),
+    price: block.price ?? headings.price,
+    frame: block.rows.map((row) => row.frame).reduce(joinFrames),
   };
 }
 
-/** Writes one entry per block that is a drink, and lists the rows that no entry's text includes. */
+/** Errs toward true, so that a mistake of the parser cannot hide a drink from Review. */
+function couldBeDrink(cell: Cell, indexInBlock: number): boolean {
+  const isDescription = cell.isProse && indexInBlock > 0;
+  return cell.hasTerm || cell.isDated || !(cell.isSectionTitle || isDescription);
+}
+
+/** Writes one entry per block that is a drink, and lists the text that no entry's name includes. */
 export function composeEntries(blocks: Block[]): ParsedMenuPage {
   const drinks = selectDrinks(blocks);
   const leadsWithTypes = computeShare(drinks, ({ rows }) => rows[0].isGeneric) >= MIN_GENERIC_SHARE;
-  const namedRows = new Set<Row>();
-  const entries = scopeHeadings(blocks, new Set(drinks)).map(({ block, headings }) => {
-    const nameRows = selectNameRows(block, leadsWithTypes);
-    for (const row of nameRows) namedRows.add(row);
-    return composeEntry(block, nameRows, headings);
-  });
+  const nameRows = drinks.flatMap((block) => selectNameRows(block, leadsWithTypes));
+  const nameCells = new Set(nameRows.flatMap(selectNameCells));
+  const entries = scopeHeadings(blocks, new Set(drinks)).map(({ block, headings }) =>
+    composeEntry(block, headings, nameCells),
+  );
   const omittedLines = blocks
-    .flatMap((block) => block.rows)
-    .filter((row) => !namedRows.has(row) && !row.isSectionTitle)
+    .flatMap((block) => block.rows.flatMap((row) => row.cells).filter(couldBeDrink))
+    .filter((cell) => !nameCells.has(cell))
     .map(({ text, frame }) => ({ text, frame }));
   return { entries: splitBrandLists(entries), omittedLines };
 }

@@ -37,6 +37,11 @@ function isTightlySpaced({ row, block }: Candidate): boolean {
   return isWiderPitch(Math.min(block.rows[0].pitchAbove, row.pitchBelow), row.pitchAbove);
 }
 
+/** True unless the space above the row is wider than that between the block's first two rows. */
+function keepsLineSpacing({ row, block }: Candidate): boolean {
+  return !isWiderPitch(row.pitchAbove, block.rows[1]?.pitchAbove ?? Infinity);
+}
+
 /** True if the block has a bin number or bullet, on a page where those start multi-row entries. */
 function isInMarkedEntry({ block, nearbyRows }: Candidate): boolean {
   if (!block.rows[0].hasMarker) return false;
@@ -70,12 +75,13 @@ function resumesNameType({ row, block }: Candidate): boolean {
 }
 
 /** A row that leads the rows below it may still be a wrapped name, or a line inside a long entry. */
-function continuesAsOpener({ row, block }: Candidate): boolean {
+function continuesAsOpener(candidate: Candidate): boolean {
+  const { row, block } = candidate;
   const [firstRow, secondRow] = block.rows;
   if (hasPrice(block)) return false;
   const isNamed = block.role === 'name' || firstRow.hasMarker === true;
   if (!secondRow) return isNamed || endsInConnective(firstRow.text);
-  return isNamed && isLarger(firstRow, row) && !isWiderPitch(row.pitchAbove, secondRow.pitchAbove);
+  return isNamed && isLarger(firstRow, row) && keepsLineSpacing(candidate);
 }
 
 /** A priced row continues a name that is still waiting for its price. */
@@ -124,7 +130,7 @@ function continuesWithoutPrice(candidate: Candidate): boolean {
   if (getLastRow(block).isProse) return continuesAfterProse(candidate);
   if (isInMarkedEntry(candidate) || isLarger(block.rows[0], row)) return true;
   if (hasPrice(block)) return continuesAfterPrice(candidate);
-  if (block.role === 'name') return true;
+  if (block.role === 'name') return keepsLineSpacing(candidate);
   return row.hasStrength && recursEveryFewRows(nearbyRows, (other) => other.hasStrength);
 }
 

@@ -69,6 +69,27 @@ function startsWithSectionTitle({ texts: [first] }: ShelfLabel): boolean {
   return first !== undefined && analyzeWording(first.text).isSectionTitle;
 }
 
+/** A shop's sign stands apart from the bottles, where a menu's title starts a list. */
+function isSign(label: ShelfLabel): boolean {
+  return label.texts.length === 1 && startsWithSectionTitle(label);
+}
+
+/** Returns the labels that repeat their neighbor in `row`, as the cans of one beer do. */
+function findRepeats(row: ShelfLabel[]): ShelfLabel[] {
+  const keys = row.map(({ texts }) => texts.map(({ text }) => text).join(' '));
+  return row.filter(
+    (_, index) => keys[index] && [keys[index - 1], keys[index + 1]].includes(keys[index]),
+  );
+}
+
+function sortIntoRows(labels: ShelfLabel[]): ShelfLabel[][] {
+  const rows = splitWhere(
+    labels,
+    ({ frame: above }, { frame }) => frame.top > above.top + above.height,
+  );
+  return rows.map((row) => row.sort((first, second) => first.frame.left - second.frame.left));
+}
+
 function isPriceTag({ texts, figures }: ShelfLabel): boolean {
   return texts.length > 0 && figures.some(({ price }) => price);
 }
@@ -83,23 +104,20 @@ export function findShelfLabels(fragments: PageFragments): ShelfLabel[] | undefi
     ({ text }) => text.length <= MAX_LABEL_LINE_LENGTH,
   );
   if (shortLineShare < MIN_SHORT_LINE_SHARE) return undefined;
-  const labels = stackFragments(fragments);
+  const labels = stackFragments(fragments).filter((label) => !isSign(label));
   const isList = (label: ShelfLabel): boolean =>
     label.texts.length > MAX_LABEL_LINE_COUNT || countPrices(label) > MAX_TAG_PRICE_COUNT;
   if (labels.some(isList) || labels.some(startsWithSectionTitle)) return undefined;
 
-  const rows = splitWhere(
-    labels,
-    (previous, { frame }) => frame.top > previous.frame.top + previous.frame.height,
-  );
-  const isProduct = (label: ShelfLabel): boolean => isBottleLabel(label) || isPriceTag(label);
+  const rows = sortIntoRows(labels);
+  const repeats = new Set(rows.flatMap(findRepeats));
+  const isProduct = (label: ShelfLabel): boolean =>
+    isBottleLabel(label) || isPriceTag(label) || repeats.has(label);
   const isShelf =
     rows.some((row) => row.filter(isProduct).length >= MIN_BOTTLE_COUNT) &&
     holdsForMost(
       labels.filter(({ texts }) => texts.length > 0),
       isProduct,
     );
-  return isShelf
-    ? rows.flatMap((row) => row.sort((first, second) => first.frame.left - second.frame.left))
-    : undefined;
+  return isShelf ? rows.flat() : undefined;
 }

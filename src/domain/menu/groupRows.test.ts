@@ -153,3 +153,36 @@ test('a drink whose price OCR missed keeps its own entry', () => {
     'Foxglove',
   ]);
 });
+
+test('a numbered entry runs down to the price on its last line', () => {
+  const lines = buildColumn(
+    ['Night Shift', 'Low Tide', 'Green Room'].flatMap((name, index) => [
+      `${index + 8} ${name}`,
+      ...[
+        '214 ratings',
+        'Pale Ale · 5% ABV · Leeds',
+        'Brewed with plenty of fresh citrus zest',
+        'Taster €3.30',
+      ].map(buildSmallRow),
+    ]),
+  );
+
+  expect(parseTextsAndPrices(lines)).toEqual([
+    ['Night Shift', '€3.30'],
+    ['Low Tide', '€3.30'],
+    ['Green Room', '€3.30'],
+  ]);
+});
+
+test('capitals on every second line group evenly spaced lines in pairs', () => {
+  const lines = buildColumn([
+    'NIGHT SHIFT',
+    'Ironworks, Leeds',
+    'LOW TIDE',
+    'Harbor, Whitby',
+    'GREEN ROOM',
+    'Foxglove, Hull',
+  ]);
+
+  expect(parseTexts(lines)).toEqual(['NIGHT SHIFT', 'LOW TIDE', 'GREEN ROOM']);
+});

@@ -15,11 +15,12 @@ function isPlainRow(row: OrderedRow, index: number, rows: OrderedRow[]): boolean
   const previous = rows[index - 1] ?? row;
   const isEvenlySpaced = !isNearerNext(row) && !isNearerPrevious(row);
   const isSetAlike = haveSameSize(row, previous) && row.hasMarker === previous.hasMarker;
-  return isEvenlySpaced && isSetAlike && !hasPrice(row) && !row.isProse && !row.isSectionTitle;
+  return isEvenlySpaced && isSetAlike && !hasPrice(row) && !row.isProse;
 }
 
-/** True if no price, type size, spacing or recurring pattern sets any of `rows` apart. */
+/** True if no title, price, type size, spacing or recurring pattern sets any of `rows` apart. */
 function isPlainList(rows: OrderedRow[]): boolean {
+  if (rows[0]?.isSectionTitle) return false;
   const alternatesCase =
     recursEveryFewRows(rows, (row) => row.isUppercase) &&
     rows.every((row, index) => row.isUppercase === (index % 2 === 0));

@@ -19,8 +19,12 @@ interface RowContext {
   /** Absent at the bottom of a column. */
   next?: OrderedRow;
   afterNext?: OrderedRow;
+  /** The rows from `afterNext` on, as far as one entry may reach. */
+  laterRows: OrderedRow[];
   nearbyRows: OrderedRow[];
 }
+
+const MAX_GROUP_ROW_COUNT = 3;
 
 export function getRowContext(row: OrderedRow, index: number, rows: OrderedRow[]): RowContext {
   return {
@@ -28,6 +32,7 @@ export function getRowContext(row: OrderedRow, index: number, rows: OrderedRow[]
     previous: Number.isFinite(row.pitchAbove) ? rows[index - 1] : undefined,
     next: Number.isFinite(row.pitchBelow) ? rows[index + 1] : undefined,
     afterNext: rows[index + 2],
+    laterRows: rows.slice(index + 2, index + MAX_GROUP_ROW_COUNT + 1),
     nearbyRows: findNearbyRows(rows, index),
   };
 }
@@ -78,10 +83,16 @@ function outranksNext({ row, next, nearbyRows }: RowContext): boolean {
   );
 }
 
-/** True if the row and the next one form a pair, with a wider space before the next such pair. */
-function startsPair({ row, next, afterNext }: RowContext): boolean {
-  if (!next || !afterNext) return false;
-  return haveSameTypography(row, afterNext) && isNearerPrevious(next);
+/** True if a few rows later, a wider space starts a group with a row that looks like this one. */
+function startsSpacedGroup({ row, laterRows }: RowContext): boolean {
+  const nextStart = laterRows.find(
+    (other) => isWiderPitch(other.pitchAbove, row.pitchBelow) || isMoreProminent(other, row),
+  );
+  return (
+    nextStart !== undefined &&
+    haveSameTypography(row, nextStart) &&
+    (row.isGeneric || !nextStart.isGeneric)
+  );
 }
 
 /** True if the row's type or spacing makes it an opener, whatever its words. */
@@ -92,7 +103,7 @@ export function standsOut(context: RowContext): boolean {
   if (resemblesPricedRows(context)) return false;
 
   // The space under a heading is wide whatever follows, so there the rows below must decide.
-  const leadsNext = hasPrice(next) || outranksNext(context) || startsPair(context);
+  const leadsNext = hasPrice(next) || outranksNext(context) || startsSpacedGroup(context);
   if (!previous || previous.isSectionTitle) return leadsNext;
   if (isLarger(row, next) && isLarger(row, previous)) return true;
   if (isMoreProminent(previous, row)) return leadsNext && isNearerNext(row);

@@ -1,6 +1,7 @@
 import {
   buildColumn,
   buildHeadingRow,
+  buildLine,
   buildSmallRow,
   parseEntries,
   parseTexts,
@@ -115,4 +116,22 @@ test('short centered lists under headings are not labels', () => {
   ];
 
   expect(parseTexts(lines)).toEqual(['Foxglove', 'Blackwater', 'Old Quay', 'Low Tide']);
+});
+
+test('a row of cans with one readable line each gives one entry per beer', () => {
+  const lines = ['LOW TIDE', 'LOW TIDE', 'FOXGLOVE', 'FOXGLOVE'].map((text, index) =>
+    buildLine(text, { x: 200 * index }),
+  );
+
+  expect(parseTexts(lines)).toEqual(['LOW TIDE', 'FOXGLOVE']);
+});
+
+test('the sign above a shelf is not a product', () => {
+  const lines = [
+    buildLine('White Wines', { top: 0, size: 40 }),
+    ...buildBottle(200, ['KESTREL', 'Riesling'], 300),
+    ...buildBottle(500, ['KESTREL', 'Riesling'], 300),
+  ];
+
+  expect(parseTexts(lines)).toEqual(['KESTREL Riesling']);
 });

@@ -64,8 +64,7 @@ function mergeRepeats(entries: MenuEntry[]): MenuEntry[] {
     const original = products
       .slice(-LABEL_SEARCH_COUNT)
       .find((other) => isSameProduct(other, product));
-    if (original)
-      original.entry = { ...original.entry, price: original.entry.price ?? entry.price };
+    if (original) original.entry.price ??= entry.price;
     else products.push(product);
   }
   return products.map(({ entry }) => entry);

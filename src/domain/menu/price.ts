@@ -17,7 +17,6 @@ const SEPARATOR = /^[-–—/|•·~:]$/;
 const NUMBER = /^[1-9]\d{0,3}(?:[.,]\d)?[+*]?$/;
 const DECIMAL = /^\d{1,4}[.,]\d\d[+*]?$/;
 const SIGNED_AMOUNT = /^(?:[$£€]\d{1,4}(?:[.,]\d\d)?|\d{1,4}(?:[.,]\d\d)?€)$/;
-/** The number after this word is a strength, unless one came before it. */
 const STRENGTH_LABEL = /^(?:abv|alc|ibu)[.:]?$/i;
 const DIGITS = /^\d[\d.,–-]*[+*]?$/;
 /** Bounds the work per word and per line. */
@@ -47,21 +46,21 @@ function classifyWord(word: string): WordKind {
   return NUMBER.test(value) && !findVintage(value) ? 'number' : 'text';
 }
 
+/** True if the number after `words` is a strength: they end in "ABV", but not in "5% ABV". */
+function awaitsStrength(words: string[]): boolean {
+  return STRENGTH_LABEL.test(words.at(-1) ?? '') && !findStrength(words.slice(-2).join(' '));
+}
+
 /** Classifies the words that end a line, back to its last word of ordinary text. */
 function classifyTail(words: string[]): WordKind[] {
-  const kinds: WordKind[] = [];
-  for (const word of words.slice(-MAX_PRICE_WORD_COUNT).reverse()) {
-    const isQuantity = isUnit(words[words.length - kinds.length] ?? '') && NUMBER.test(word);
-    const kind = isQuantity ? 'serving' : classifyWord(word);
-    if (kind === 'text')
-      return STRENGTH_LABEL.test(word) &&
-        kinds.length > 0 &&
-        !findStrength(words.slice(0, -kinds.length).join(' '))
-        ? kinds.slice(1)
-        : kinds;
-    kinds.unshift(kind);
-  }
-  return kinds;
+  const kinds = words.slice(-MAX_PRICE_WORD_COUNT).map((word, index, tail) => {
+    const isQuantity = isUnit(tail[index + 1] ?? '') && NUMBER.test(word);
+    return isQuantity ? 'serving' : classifyWord(word);
+  });
+  const tailKinds = kinds.slice(kinds.lastIndexOf('text') + 1);
+  return awaitsStrength(words.slice(0, words.length - tailKinds.length))
+    ? tailKinds.slice(1)
+    : tailKinds;
 }
 
 function isCertainPrice(kind: WordKind, index: number, kinds: WordKind[]): boolean {
@@ -70,6 +69,7 @@ function isCertainPrice(kind: WordKind, index: number, kinds: WordKind[]): boole
   if (previous === 'leader' || previous === 'currency' || previous === 'serving') return true;
   // In "Glenfiddich 12 $ 14", the sign belongs to the number after it.
   if (next === 'currency') return kinds.findLast((last) => last !== 'serving') === 'currency';
+  // "9 glass / 34 bottle" and "9 | 34".
   if (next === 'serving') return afterNext === 'separator' && kinds[index + 3] === 'number';
   return next === 'separator' && afterNext === 'number';
 }
@@ -119,5 +119,9 @@ export function splitPrice(line: string): PricedText {
 
 /** Like `splitPrice`, for a page that prints prices as bare numbers: the last number is one. */
 export function splitBarePrice(line: string): PricedText {
-  return splitAtFirstPrice(line, (_kind, index, kinds) => index === kinds.lastIndexOf('number'));
+  return splitAtFirstPrice(
+    line,
+    (_kind, index, kinds) =>
+      index === kinds.findLastIndex((kind) => kind === 'number' || kind === 'amount'),
+  );
 }

@@ -1,6 +1,8 @@
 import {
   buildColumn,
   buildHeadingRow,
+  buildSmallRow,
+  buildSpacedRow,
   parseEntries,
   parseTexts,
   parseTextsAndDetails,
@@ -88,4 +90,38 @@ test('a heading with a price passes it to the unpriced drinks under it', () => {
     ['Night Shift', '$4'],
     ['Foxglove', '$4'],
   ]);
+});
+
+test('a heading with spaced letters is read as one word', () => {
+  const lines = buildColumn(['W H I T E', 'Kestrel\t36', 'Foxglove\t38']);
+
+  expect(parseTextsAndDetails(lines)).toEqual([
+    ['Kestrel', 'WHITE'],
+    ['Foxglove', 'WHITE'],
+  ]);
+});
+
+test('a heading in the type of the names is told from them by the space around it', () => {
+  const lines = buildColumn([
+    'Old Quay',
+    buildSmallRow('Ironworks, Leeds'),
+    { text: 'Easy Going', spaceAbove: 50 },
+    buildSpacedRow('Low Tide'),
+    buildSmallRow('Harbor, Whitby'),
+    'Green Room',
+    buildSmallRow('Foxglove, Hull'),
+  ]);
+
+  expect(parseTexts(lines)).toEqual(['Old Quay', 'Low Tide', 'Green Room']);
+});
+
+test('a style heading ends the previous one, even if it is smaller', () => {
+  const lines = buildColumn([
+    { text: 'Rosé Wines', size: 36 },
+    'Foxglove\t30',
+    buildHeadingRow('Red Wines'),
+    'Stone Hill\t40',
+  ]);
+
+  expect(parseEntries(lines).map(({ detail }) => detail)).toEqual(['Rosé Wines', 'Red Wines']);
 });

@@ -22,11 +22,15 @@ function selectTitleCells({ cells, isSectionTitle }: Row): Cell[] {
   return isSectionTitle && cells.length > 1 ? cells.filter((cell) => cell.hasTerm) : cells;
 }
 
-/** Returns the headings in force after `heading`, nearest first. It ends those of its own rank. */
+/**
+ * Returns the headings in force after `heading`, nearest first. It ends those of its own rank, and
+ * a style ends any other: "Red" is never inside "Rosé", however perspective sizes them.
+ */
 function openHeading(heading: Row, openHeadings: Row[], followsHeading: boolean): Row[] {
   const outerHeadings = openHeadings.filter(
     (outer, index) =>
       (outer.isGeneric || outer.hasTerm) &&
+      !(outer.hasStyle && heading.hasStyle) &&
       (isMoreProminent(outer, heading) || (followsHeading && index === 0)),
   );
   return [heading, ...outerHeadings].slice(0, MAX_HEADING_DEPTH);
@@ -46,14 +50,16 @@ export function scopeHeadings(
 
   let openHeadings: Row[] = [];
   return blocks.flatMap((block, index) => {
-    if (block.role === 'heading') {
-      openHeadings = openHeading(
-        block.rows[0],
-        openHeadings,
-        blocks[index - 1]?.role === 'heading',
-      );
+    const [firstRow] = block.rows;
+    const isUnmarkedHeading = !drinks.has(block) && firstRow.isGeneric && !firstRow.isDated;
+    if (block.role === 'heading' || isUnmarkedHeading) {
+      openHeadings = openHeading(firstRow, openHeadings, blocks[index - 1]?.role === 'heading');
     }
     if (!drinks.has(block)) return [];
+    // A producer with one drink may be read as its first row. The previous producer ends there.
+    if (isGroupedByProducer && block.role === 'name') {
+      openHeadings = openHeadings.filter((row) => row.isGeneric || isMoreProminent(row, firstRow));
+    }
     const [nearest] = openHeadings;
     const producer = isGroupedByProducer && !nearest?.isGeneric ? nearest?.cells[0] : undefined;
     const titles = openHeadings.flatMap(selectTitleCells).filter((cell) => cell !== producer);

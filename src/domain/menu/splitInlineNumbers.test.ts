@@ -44,3 +44,27 @@ test('a number that starts only one name stays in it', () => {
 
   expect(parseTexts(buildColumn(names))).toEqual(names);
 });
+
+test('two bare numbers that end most lines are the glass and bottle prices', () => {
+  const lines = buildColumn([
+    'Stone Hill Merlot 12 44',
+    'Kestrel Riesling 11 40',
+    'Red Gate Malbec 9 34',
+  ]);
+
+  expect(parseTextsAndPrices(lines)[0]).toEqual(['Stone Hill Merlot', '12 / 44']);
+});
+
+test('a few numbered names in a plain list keep their numbers', () => {
+  const names = [
+    '19 Oaks',
+    'Harbor 1759',
+    '14 Bridges',
+    'Glen Arran 12',
+    '90 Shilling',
+    'Foxglove 47',
+    'Low Tide',
+  ];
+
+  expect(parseTexts(buildColumn(names))).toEqual(names);
+});

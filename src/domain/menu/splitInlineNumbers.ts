@@ -1,67 +1,106 @@
 import { findTermsInText } from '../dictionary/findTerms';
+import { computeShare, holdsForMost } from './arrays';
 import { findVintage } from './figures';
 import { findNeighbors } from './neighbors';
 import { splitBarePrice, type PricedText } from './price';
 import type { Fragment } from './readFragments';
+import { hasPrice } from './rowPatterns';
 
 const MIN_PATTERN_COUNT = 3;
-/** Low enough for entries of three or four lines. */
+/** Low enough for entries of four lines. */
 const MIN_PATTERN_SHARE = 0.2;
+const MIN_SECOND_PRICE_SHARE = 0.6;
 const COMMON_AGE = /^(?:8|10|12|14|15|16|17|18|21|25|30)$/;
+/** "12. lager" or "#12 Lager", but not "12 oz" or "12 Year". */
 const LEADING_NUMBER =
-  /^(?:(?:#|no\.?|bin) ?)?(\d{1,5})[.):]? (?:[-–|] )?(?!%|(?:oz|[mc]l|ibus?|years?|yrs?)\b)(?=\S)/i;
+  /^(?:(?:#|No\.?|Bin) ?)?(\d{1,5})(?:[.):] | [-–|] | (?![\p{Ll}%]|Year|YEAR|IBU))(?=\S)/u;
+/** Few names start with a number this high. */
+const MIN_TYPICAL_BIN_NUMBER = 100;
 
-function isPagePattern(matchCount: number, fragments: Fragment[]): boolean {
-  return matchCount >= Math.max(MIN_PATTERN_COUNT, MIN_PATTERN_SHARE * fragments.length);
+/** True if the bare `price` could end a name: "Glenfiddich 12", "Kronenbourg 1664". */
+function mayBeInName({ text, price = '' }: PricedText): boolean {
+  if (/^\d{4}$/.test(price)) return true;
+  if (!COMMON_AGE.test(price)) return false;
+  const categories = findTermsInText(text).map((term) => term.category);
+  return !categories.includes('wine') && !categories.includes('beer');
 }
 
-function mayBeAge({ text, price = '' }: PricedText): boolean {
+/** `splits` are those of the fragments that end in a bare number and have no other price. */
+function usesBarePrices(splits: PricedText[], fragments: Fragment[]): boolean {
+  const pricedCount = splits.length + fragments.filter(hasPrice).length;
+  if (pricedCount < Math.max(MIN_PATTERN_COUNT, MIN_PATTERN_SHARE * fragments.length)) return false;
+  const minCertainCount = splits.length > fragments.length / 2 ? 1 : MIN_PATTERN_COUNT;
+  return splits.filter((split) => !mayBeInName(split)).length >= minCertainCount;
+}
+
+/** True if most of `splits` still end in a number: the glass price in "Merlot 12 44". */
+function usesSecondPrices(splits: PricedText[]): boolean {
+  const secondSplits = splits.map(({ text }) => splitBarePrice(text));
   return (
-    COMMON_AGE.test(price) &&
-    !findTermsInText(text).some(({ category }) => category === 'wine' || category === 'beer')
+    computeShare(secondSplits, hasPrice) >= MIN_SECOND_PRICE_SHARE &&
+    !secondSplits.filter(hasPrice).every(mayBeInName)
   );
 }
 
-/**
- * A bare number that ends a line is a price if it stands in a column of prices, or if the page
- * prints most of its prices that way. A list of "Glenfiddich 12" and "Macallan 18" has none.
- */
+function splitSecondPrice(split: PricedText): PricedText {
+  const { text, price } = splitBarePrice(split.text);
+  return text && price ? { text, price: `${price} / ${split.price}` } : split;
+}
+
+function endsInPriceColumn(fragment: Fragment, neighbors: Fragment[]): boolean {
+  return neighbors
+    .filter(hasPrice)
+    .some(
+      (other) => Math.abs((other.figuresRight ?? other.right) - fragment.right) < fragment.height,
+    );
+}
+
+/** A bare number is a price if the page prints prices that way, or if it is in a price column. */
 function splitBarePrices(fragments: Fragment[]): Fragment[] {
-  const splits = fragments.map(({ text, price }) => (price ? { text } : splitBarePrice(text)));
-  const barePrices = splits.filter(({ price }) => price);
-  const pricedCount = fragments.filter(({ price }) => price).length;
-  const usesBarePrices =
-    isPagePattern(barePrices.length + pricedCount, fragments) &&
-    barePrices.length >= Math.min(MIN_PATTERN_COUNT, pricedCount / 2) &&
-    !barePrices.every(mayBeAge);
+  const splitsByFragment = new Map<Fragment, PricedText>();
+  for (const fragment of fragments.filter((other) => !hasPrice(other))) {
+    const split = splitBarePrice(fragment.text);
+    if (split.text && split.price) splitsByFragment.set(fragment, split);
+  }
+  const splits = [...splitsByFragment.values()];
+  const isPagePattern = usesBarePrices(splits, fragments);
+  const hasSecondPrices = isPagePattern && usesSecondPrices(splits);
 
   return fragments.map((fragment, index) => {
-    const split = splits[index];
-    if (!split?.price || split.text === '') return fragment;
-    const isInPriceColumn = findNeighbors(fragments, index).some(
-      (other) =>
-        other.price &&
-        Math.abs((other.figuresRight ?? other.right) - fragment.right) < fragment.height,
-    );
-    return usesBarePrices || isInPriceColumn ? { ...fragment, ...split } : fragment;
+    const split = splitsByFragment.get(fragment);
+    const isPrice =
+      split && (isPagePattern || endsInPriceColumn(fragment, findNeighbors(fragments, index)));
+    if (!isPrice) return fragment;
+    return { ...fragment, ...(hasSecondPrices ? splitSecondPrice(split) : split) };
   });
 }
 
-/** A number that starts a line is a bin or tap number if many lines have one: not "19 Crimes". */
-function splitBinNumbers(fragments: Fragment[]): Fragment[] {
-  const matches = fragments.map(({ text }) => {
-    const match = LEADING_NUMBER.exec(text);
-    return match && !findVintage(match[0]) ? match : undefined;
-  });
-  const numbers = new Set(matches.flatMap((match) => (match ? Number(match[1]) : [])));
-  const isSequence = [...numbers].some(
-    (number) => numbers.has(number + 1) && numbers.has(number + 2),
+function matchLeadingNumber({ text }: Fragment): { length: number; value: number } | undefined {
+  const match = LEADING_NUMBER.exec(text);
+  return match && !findVintage(match[0])
+    ? { length: match[0].length, value: Number(match[1]) }
+    : undefined;
+}
+
+/** True if the leading `numbers` count up, start most lines, or are too high to start names. */
+function areBinNumbers(numbers: number[], lineCount: number): boolean {
+  const distinctNumbers = new Set(numbers);
+  if (distinctNumbers.size < MIN_PATTERN_COUNT) return false;
+  return (
+    numbers.some((value) => distinctNumbers.has(value + 1) && distinctNumbers.has(value + 2)) ||
+    numbers.length > lineCount / 2 ||
+    holdsForMost(numbers, (value) => value >= MIN_TYPICAL_BIN_NUMBER)
   );
-  if (!isSequence && !isPagePattern(numbers.size, fragments)) return fragments;
+}
+
+function splitBinNumbers(fragments: Fragment[]): Fragment[] {
+  const matches = fragments.map(matchLeadingNumber);
+  const numbers = matches.flatMap((match) => match?.value ?? []);
+  if (!areBinNumbers(numbers, fragments.length)) return fragments;
   return fragments.map((fragment, index) => {
     const match = matches[index];
     if (!match || fragment.hasMarker) return fragment;
-    return { ...fragment, text: fragment.text.slice(match[0].length), hasMarker: true };
+    return { ...fragment, text: fragment.text.slice(match.length), hasMarker: true };
   });
 }
 

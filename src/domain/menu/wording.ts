@@ -9,6 +9,7 @@ export interface Wording {
   /** Mentions a grape, style, region or brand. */
   hasTerm: boolean;
   hasGrape: boolean;
+  hasStyle: boolean;
   hasBrand: boolean;
   /** Has no word of its own, only dictionary terms, section words and numbers: "Rioja, Spain". */
   isGeneric: boolean;
@@ -23,6 +24,10 @@ export interface Wording {
 const MIN_NAME_TOKEN_LENGTH = 3;
 const MIN_PROSE_WORD_COUNT = 4;
 const MIN_UNCASED_PROSE_WORD_COUNT = 6;
+/** Counts `SENTENCE_WORDS` and a final period. */
+const MIN_SENTENCE_SIGN_COUNT = 3;
+/** "Crisp and refreshing". */
+const ADJECTIVE_PAIR = /^\p{L}+ (?:and|&) \p{Ll}+\.?$/u;
 const LONG_WORD = /\p{L}[\p{L}'’-]{3,}/gu;
 const DESCRIPTION_SEPARATOR = / [-–—|] /;
 const LOWERCASE_START = /^\p{Ll}/u;
@@ -45,15 +50,18 @@ function readsAsProse(text: string, ownTokens: string[], isPageCased: boolean): 
   ).length;
   const capitalizedCount = longWords.filter((word) => !startsInLowercase(word)).length;
   const wordCount = text.split(' ').length;
-  if (isPageCased && lowercaseCount >= Math.max(2, capitalizedCount - 1)) {
-    return wordCount >= MIN_PROSE_WORD_COUNT || startsInLowercase(text);
-  }
-  const isTitleCase = isPageCased && lowercaseCount === 0 && text !== text.toUpperCase();
-  if (isTitleCase) return false;
   const sentenceWordCount = ownTokens.filter((token) => SENTENCE_WORDS.has(token)).length;
-  return (
-    wordCount >= MIN_UNCASED_PROSE_WORD_COUNT && sentenceWordCount + Number(text.endsWith('.')) >= 3
-  );
+
+  const hasCaseEvidence = isPageCased && text !== text.toUpperCase();
+  if (hasCaseEvidence && startsInLowercase(text) && text.endsWith('.')) return true;
+  if (hasCaseEvidence && lowercaseCount === 0) return false;
+  // The first word of a sentence is capitalized too.
+  if (hasCaseEvidence && lowercaseCount >= capitalizedCount - 1) {
+    const isLongEnough = wordCount >= MIN_PROSE_WORD_COUNT || startsInLowercase(text);
+    if (lowercaseCount > 1 ? isLongEnough : ADJECTIVE_PAIR.test(text)) return true;
+  }
+  const sentenceSignCount = sentenceWordCount + (text.endsWith('.') ? 1 : 0);
+  return wordCount >= MIN_UNCASED_PROSE_WORD_COUNT && sentenceSignCount >= MIN_SENTENCE_SIGN_COUNT;
 }
 
 function isNameToken(token: string): boolean {
@@ -77,6 +85,7 @@ export function analyzeWording(text: string, isPageCased = true): Wording {
   return {
     hasTerm: matches.some(({ term }) => term.kind !== 'keyword'),
     hasBrand: genericMatches.length < matches.length,
+    hasStyle: matches.some(({ term }) => term.kind === 'style'),
     hasGrape: matches.some(({ term }) => term.kind === 'grape'),
     isGeneric: isGeneric && (matches.length > 0 || hasSectionWord),
     isSectionTitle: isGeneric && hasSectionWord,
