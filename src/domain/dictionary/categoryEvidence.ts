@@ -1,6 +1,6 @@
 import { CATEGORIES, type Category } from '../drink';
-import { findTerms } from './findTerms';
-import type { Term, TermKind } from './term';
+import { findTerms, type TermMatch } from './findTerms';
+import { isWineColor, type TermKind } from './term';
 
 /** How strongly a text points to each category; 0 is no evidence. */
 export type CategoryEvidence = Record<Category, number>;
@@ -12,23 +12,23 @@ const WEIGHT_BY_KIND: Record<TermKind, number> = {
   region: 2,
   keyword: 2,
 };
-/** "Red", "White" and "Rosé" also occur in the names of beers and spirits. */
-const WINE_COLOR_WEIGHT = 1;
+/** For a word that several categories use: "Rye", and also "Red", "White" and "Rosé". */
+const AMBIGUOUS_TERM_WEIGHT = 1;
 /** Beers are named after barrels and grapes ("Bourbon Stout") far more often than the reverse. */
 const BEER_STYLE_WEIGHT = 3.5;
 
-function getTermWeight({ kind, category, color, isGeneric }: Term): number {
-  if (kind === 'style' && category === 'beer') return BEER_STYLE_WEIGHT;
-  if (category === 'wine' && (isGeneric || color === 'rose')) return WINE_COLOR_WEIGHT;
-  return WEIGHT_BY_KIND[kind];
+function getMatchWeight({ term, homonyms }: TermMatch): number {
+  if (isWineColor(term) || homonyms.some(({ category }) => category !== term.category)) {
+    return AMBIGUOUS_TERM_WEIGHT;
+  }
+  const isBeerStyle = term.kind === 'style' && term.category === 'beer';
+  return isBeerStyle ? BEER_STYLE_WEIGHT : WEIGHT_BY_KIND[term.kind];
 }
 
 export function collectCategoryEvidence(tokens: readonly string[]): CategoryEvidence {
   const evidence = { wine: 0, beer: 0, spirit: 0 };
-  for (const { term, homonyms } of findTerms(tokens)) {
-    if (!term.category) continue;
-    const isAmbiguous = homonyms.some(({ category }) => category !== term.category);
-    evidence[term.category] += isAmbiguous ? WINE_COLOR_WEIGHT : getTermWeight(term);
+  for (const match of findTerms(tokens)) {
+    if (match.term.category) evidence[match.term.category] += getMatchWeight(match);
   }
   return evidence;
 }

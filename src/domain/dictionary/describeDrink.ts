@@ -1,6 +1,11 @@
 import type { LiquidColor } from '../drink';
 import { getLineage, isWineColor, type Term } from './term';
 
+const GRAPE_COLOR_BY_STYLE = new Map<string, LiquidColor>([
+  ['Blanc de Blancs', 'white'],
+  ['Blanc de Noirs', 'red'],
+]);
+
 /** What a set of terms says about one drink, directly or by implication. */
 export interface DrinkDescription {
   grapes: Term[];
@@ -23,9 +28,13 @@ function getSharedColor(grapes: readonly Term[]): LiquidColor | undefined {
 }
 
 /** Sancerre implies Sauvignon Blanc, Sancerre Rouge Pinot Noir, and Burgundy alone neither. */
-function getImpliedGrapes({ grapes = [], style }: Term, statedColor?: LiquidColor): Term[] {
-  // A sparkling or fortified wine blends grapes of both colors.
-  if (style && !isWineColor(style)) return [...grapes];
+function getImpliedGrapes(region: Term, styles: Term[], statedColor?: LiquidColor): Term[] {
+  const { grapes = [], style } = region;
+  if (style && !isWineColor(style)) {
+    // A sparkling or fortified wine blends grapes of both colors, unless its style says otherwise.
+    const onlyColor = styles.map(({ name }) => GRAPE_COLOR_BY_STYLE.get(name)).find(Boolean);
+    return grapes.filter((grape) => !onlyColor || grape.color === onlyColor);
+  }
   const wineColor = statedColor ?? style?.color ?? getSharedColor(grapes);
   const grapeColor = wineColor === 'rose' ? 'red' : wineColor;
   return grapes.filter((grape) => grape.color === grapeColor);
@@ -40,7 +49,9 @@ export function describeDrink(terms: readonly Term[]): DrinkDescription {
   const statedColor = (roseStyle ?? styles.find(isWineColor))?.color;
 
   const grapes =
-    namedGrapes.length === 0 && region ? getImpliedGrapes(region, statedColor) : namedGrapes;
+    namedGrapes.length === 0 && region
+      ? getImpliedGrapes(region, styles, statedColor)
+      : namedGrapes;
   // A region's usual color gives way to a stated color or grape; Champagne stays sparkling.
   const isColorKnown = statedColor !== undefined || namedGrapes.length > 0;
   if (region?.style && !(isColorKnown && isWineColor(region.style))) styles.push(region.style);
@@ -48,5 +59,10 @@ export function describeDrink(terms: readonly Term[]): DrinkDescription {
 
   // "Red" and "White" also occur in producers' names, so a grape outranks them.
   const styleColor = style?.isGeneric ? (namedGrapes[0]?.color ?? style.color) : style?.color;
-  return { grapes, style, region, color: roseStyle?.color ?? styleColor ?? grapes[0]?.color };
+  return {
+    grapes,
+    style,
+    region,
+    color: roseStyle?.color ?? styleColor ?? grapes[0]?.color ?? statedColor,
+  };
 }

@@ -30,8 +30,10 @@ export class TokenIndex<T> {
     for (const token of tokens) this.postingsByToken.get(token)?.items.delete(item);
   }
 
-  /** Returns the items of each indexed token that is equal or similar to `token`. */
+  /** Returns the items of `token` or, if it has none, those of each similar token. */
   findSimilar(token: string): ReadonlySet<T>[] {
+    const exactItems = this.postingsByToken.get(token)?.items;
+    if (exactItems?.size) return [exactItems];
     const foldedToken = foldConfusables(token);
     const itemSets = new Set<Set<T>>();
     for (const affix of getAffixes(foldedToken)) {

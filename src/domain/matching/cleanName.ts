@@ -38,10 +38,22 @@ function isRedundant(phrase: Word[], precedingWords: Word[], category: Category)
   );
 }
 
+/** Sets apart a country that follows a grape or style with no punctuation: "Merlot Chile". */
+function separateCountry(text: string, category: Category): string {
+  const words = readWords(text, category);
+  const country = words.at(-1)?.term;
+  if (country?.kind !== 'region' || !country.isGeneric) return text;
+  const precedingIndex = words.findLastIndex(({ term }) => term !== country);
+  if (!words[precedingIndex]?.term) return text;
+  const parts = text.trim().split(/\s+/);
+  const countryParts = parts.splice(precedingIndex + 1 - words.length);
+  return `${parts.join(' ')}, ${countryParts.join(' ')}`;
+}
+
 /** Turns the text of a `ListedDrink` into a name of 1 to `MAX_NAME_LENGTH` characters. */
 export function cleanName(text: string, category: Category): string {
-  const phrases = removeVintage(text.replace(BIN_NUMBER, ''), category)
-    .replace(MARK, ',')
+  const unmarkedText = removeVintage(text.replace(BIN_NUMBER, ''), category).replace(MARK, '');
+  const phrases = separateCountry(unmarkedText, category)
     .split(PHRASE_SEPARATOR)
     .map((phrase) => collapseWhitespace(phrase).replace(EDGE_PUNCTUATION, ''))
     .filter((phrase) => LETTER_OR_DIGIT.test(phrase));
@@ -51,7 +63,10 @@ export function cleanName(text: string, category: Category): string {
   for (const phrase of phrases) {
     const words = readWords(phrase, category);
     const isOmitted =
-      /^\D$/.test(phrase) || isServing(phrase) || isRedundant(words, nameWords, category);
+      /^\D$/.test(phrase) ||
+      isServing(phrase) ||
+      namePhrases.includes(phrase) ||
+      isRedundant(words, nameWords, category);
     if (isOmitted && namePhrases.length > 0) continue;
     namePhrases.push(phrase);
     nameWords.push(...words);

@@ -1,10 +1,10 @@
 import { findTermsInText } from '../dictionary/findTerms';
 import { CONNECTIVES } from './vocabulary';
 
-/** A run of letters and digits, with its possessive ending. */
-const WORD = /[\p{L}\p{M}\p{N}]+(?:['’][sS]\b)?/gu;
-/** Initials without a vowel, a Roman numeral, or a code with a digit. */
-const ABBREVIATION = /^(?:[B-DF-HJ-NP-TV-XZ]+|[IVX]+)$|\d/;
+/** Dotted initials, or a run of letters and digits with its possessive ending. */
+const WORD = /(?:\p{L}\.){2,}\p{L}?|[\p{L}\p{M}\p{N}]+(?:['’][sS]\b)?/gu;
+/** Initials without a vowel, a Roman numeral, or a code with a digit or a dot. */
+const ABBREVIATION = /^(?:[B-DF-HJ-NP-TV-XZ]+|[IVX]+)$|[\d.]/;
 const SHORTENED_WORD = /^(?:ST|MT|DR|MR|MRS|CH)$/;
 /** Articles usually start a name ("La Crema"), so they keep their capital. */
 const ARTICLE = /^(?:a|el|il|l|la|las|le|les|los)$/;

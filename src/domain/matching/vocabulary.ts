@@ -4,8 +4,8 @@ function toWordSet(words: string): ReadonlySet<string> {
 
 /** Articles, prepositions and conjunctions, which stay lowercase inside a name. */
 export const CONNECTIVES = toWordSet(`
-  a and au aux by d da das de degli dei del dell della delle der des di do du e el en et from il l la las
-  le les los of sur the und van vom von y
+  a and au aux by d da das de degli dei del dell della delle der des di do du e el en et from il l
+  la las le les los of sur the und van vom von y
 `);
 
 /** Words that a menu adds to a producer's name, or drops from it. */
@@ -19,8 +19,8 @@ export const COMPANY_WORDS = toWordSet(`
 
 /** Appellation classes, dietary marks and packaging: they never tell two drinks apart. */
 export const LISTING_WORDS = toWordSet(`
-  aoc aop ava bin bio bottle bottled btl can cans cuvee doc doca docg dop draft draught gf glass igp igt
-  keg magnum monopole nv organic pint vdf ve vegan vegetarian vg vin vino vinos vins
+  aoc aop ava bin bio bottle bottled btl can cans cuvee doc doca docg dop draft draught gf glass igp
+  igt keg list magnum menu monopole nv organic pint vdf ve vegan vegetarian vg vin vino vinos vins
 `);
 
 const NATIONALITIES = toWordSet(`

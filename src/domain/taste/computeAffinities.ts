@@ -58,7 +58,9 @@ export function computeAffinities(category: CategoryTotals): Affinities {
   function computeValue(totals: FeatureTotals): number {
     if (isLovedStaple(totals)) return 1;
     const preference = getPreference(totals);
-    return preference > 0 ? preference / maxPreferences[totals.feature.kind] : 0;
+    // The best of several poorly rated features is still not liked.
+    const isLiked = preference > 0 && totals.weightSum > 0;
+    return isLiked ? preference / maxPreferences[totals.feature.kind] : 0;
   }
 
   return new Map(

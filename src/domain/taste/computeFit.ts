@@ -14,12 +14,16 @@ function describeAffinity({ totals }: Affinity): string {
   const label = formatFeatureLabel(totals.feature.name);
   const rating = getAverageRating(totals);
   if (rating === undefined) return `You keep coming back to ${label}`;
-  return rating >= MIN_LOVED_RATING ? `You love ${label}` : `You tend to prefer ${label}`;
+  return rating >= MIN_LOVED_RATING ? `You love ${label}` : `You like ${label}`;
 }
 
 /** Returns undefined if the drinker likes none of `features`, or dislikes one. */
 export function computeFit(features: readonly Feature[], affinities: Affinities): Fit | undefined {
-  const known = features.flatMap(({ key }) => affinities.get(key) ?? []);
+  // Liking Italy or Ale says little about one Barolo or Saison.
+  const specificFeatures = features.filter(({ isGeneric }) => !isGeneric);
+  const known = (specificFeatures.length > 0 ? specificFeatures : features).flatMap(
+    ({ key }) => affinities.get(key) ?? [],
+  );
   const liked = known.filter(({ value }) => value > 0);
   if (liked.length === 0 || known.some(({ isDisliked }) => isDisliked)) return undefined;
   const strongest = liked.reduce((best, next) => (next.value > best.value ? next : best));

@@ -17,6 +17,8 @@ export interface RankedFeature {
   weight: number;
   /** Absent for a tag, and for a feature with moments in several categories. */
   category?: Category;
+  /** A country, a state, or a style as broad as Red or Ale. */
+  isGeneric?: boolean;
 }
 
 export interface CategorySummary {
@@ -37,7 +39,7 @@ export interface TasteProfile {
   tags: RankedFeature[];
 }
 
-interface LabelledTotals extends Totals, Pick<RankedFeature, 'key' | 'label' | 'category'> {}
+type LabelledTotals = Totals & Omit<RankedFeature, 'weight'>;
 
 function sumFeatures(statistics: TasteStatistics): (LabelledTotals & FeatureTotals)[] {
   const sums = new Map<string, LabelledTotals & FeatureTotals>();
@@ -48,7 +50,8 @@ function sumFeatures(statistics: TasteStatistics): (LabelledTotals & FeatureTota
         addTotals(sum, totals);
         sum.category = undefined;
       } else {
-        sums.set(key, { ...totals, key, label: totals.feature.name, category });
+        const { name, isGeneric } = totals.feature;
+        sums.set(key, { ...totals, key, label: name, category, isGeneric });
       }
     }
   }
@@ -101,8 +104,8 @@ export function computeTasteProfile(
   );
 
   function toRankedFeature(totals: LabelledTotals): RankedFeature {
-    const { key, label, count, weightSum, category } = totals;
-    return { key, label, count, weight: weightSum / maxWeightSum, category };
+    const { key, label, count, weightSum, category, isGeneric } = totals;
+    return { key, label, count, weight: weightSum / maxWeightSum, category, isGeneric };
   }
 
   function getTopFeatures(kind: DescriptorKind): RankedFeature[] {

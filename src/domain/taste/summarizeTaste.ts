@@ -1,14 +1,20 @@
-import type { RankedFeature, TasteProfile } from './computeTasteProfile';
+import type { TasteProfile } from './computeTasteProfile';
 import { formatFeatureLabel } from './formatFeatureLabel';
 
 const MAX_LABEL_COUNT = 3;
 const MIN_REPEAT_COUNT = 2;
 
-/** Lists the best feature of each kind, then the second best, as "A, B and C". */
+/**
+ * Lists the best feature of each kind, then the second best, as "A, B and C". Generic features
+ * appear only if there are no others.
+ */
 function listFeatures({ grapes, regions, styles }: TasteProfile, minCount: number): string {
-  const isFrequent = ({ count }: RankedFeature): boolean => count >= minCount;
-  const ranked = [grapes, regions, styles]
-    .flatMap((features) => features.filter(isFrequent).map(({ label }, rank) => ({ label, rank })))
+  const kinds = [grapes, regions, styles].map((features) =>
+    features.filter(({ count }) => count >= minCount),
+  );
+  const specificKinds = kinds.map((features) => features.filter(({ isGeneric }) => !isGeneric));
+  const ranked = (specificKinds.flat().length > 0 ? specificKinds : kinds)
+    .flatMap((features) => features.map(({ label }, rank) => ({ label, rank })))
     .sort((first, second) => first.rank - second.rank)
     .map(({ label }) => formatFeatureLabel(label));
   const labels = [...new Set(ranked)].slice(0, MAX_LABEL_COUNT);

@@ -6,7 +6,7 @@ export const FRENCH_REGIONS: RegionTable = {
     ['Beaujolais', 'Gamay, Chardonnay', 'Red'],
     ['Bordeaux | Claret | Burdeos', 'Merlot, Cabernet Sauvignon, Sauvignon Blanc, Sémillon', 'Red'],
     ['Burgundy | Bourgogne | Borgoña | Borgogna | Burgund', 'Pinot Noir, Chardonnay'],
-    ['Champagne | Champán | Champagner', 'Chardonnay, Pinot Noir, Pinot Meunier', 'Sparkling'],
+    ['Champagne | Champán | Champagner', 'Chardonnay, Pinot Noir', 'Sparkling'],
     ['Corsica | Corse'],
     ['Jura | Côtes du Jura'],
     ['Languedoc | Languedoc-Roussillon'],

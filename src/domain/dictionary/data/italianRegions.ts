@@ -64,7 +64,7 @@ export const ITALIAN_REGIONS: RegionTable = {
     ['Rosso di Montalcino', 'Sangiovese'],
   ],
   Veneto: [
-    ['Valpolicella', 'Corvina, Rondinella'],
+    ['Valpolicella', 'Corvina'],
     ['Bardolino', 'Corvina'],
     ['Soave', 'Garganega'],
     ['Prosecco', 'Glera', 'Sparkling'],
@@ -72,8 +72,8 @@ export const ITALIAN_REGIONS: RegionTable = {
     ['Verona | Veronese'],
   ],
   Valpolicella: [
-    ['Amarone della Valpolicella | Amarone', 'Corvina, Rondinella'],
-    ['Valpolicella Ripasso | Ripasso', 'Corvina, Rondinella'],
+    ['Amarone della Valpolicella | Amarone', 'Corvina'],
+    ['Valpolicella Ripasso | Ripasso', 'Corvina'],
   ],
   Prosecco: [
     ['Valdobbiadene | Conegliano | Conegliano Valdobbiadene', 'Glera', 'Sparkling'],

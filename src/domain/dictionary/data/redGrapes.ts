@@ -84,7 +84,6 @@ export const RED_GRAPES: readonly Names[] = [
   'Nerello Mascalese | Nerello',
   "Nero d'Avola",
   'Nero di Troia | Uva di Troia',
-  'Norton',
   'Öküzgözü',
   'País | Listán Prieto',
   'Pelaverga',

@@ -126,7 +126,7 @@ export const WHITE_GRAPES: readonly Names[] = [
   'Verduzzo',
   'Vermentino | Rolle | Pigato | Favorita',
   'Vernaccia',
-  'Vidal Blanc | Vidal',
+  'Vidal Blanc',
   'Vidiano',
   'Vignoles',
   'Viognier',

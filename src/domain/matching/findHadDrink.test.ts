@@ -1,0 +1,115 @@
+import { matchLine, matchMenu } from '../../../test/matchMenu';
+
+const buildWine = (name, producer?) => ({ name, producer, category: 'wine' });
+const buildBeer = (name, producer?) => ({ name, producer, category: 'beer' });
+const buildSpirit = (name) => ({ name, category: 'spirit' });
+
+const CLOUDY_BAY = buildWine('Cloudy Bay Sauvignon Blanc');
+
+test.each([
+  ['Cloudy Bay Sauv Blanc, Marlborough NZ 16/62', CLOUDY_BAY],
+  ['C1oudy Bay Sauvignon Blanc', CLOUDY_BAY],
+  ['SAUVIGNON BLANC | CLOUDY BAY | 2023', CLOUDY_BAY],
+  ['104 Cloudy Bay Sauvignon Blanc (VG) 62', CLOUDY_BAY],
+  ['Old Vine Zinfandel 2019 $14', buildWine('Old Vine Zinfandel')],
+  ['Old Vine Zinfandel 2019 $14', buildWine('Old Vine Zinfandel', 'Bogle')],
+  ['Ch. Leoville Barton 2015', buildWine('Château Léoville-Barton 2009')],
+  ['Torbreck Syrah', buildWine('Shiraz', 'Torbreck')],
+  ['Pinot Grigio', buildWine('Pinot Gris')],
+  ['Alamos Malbec, rich and plummy', buildWine('Alamos Malbec')],
+  ['Muga “Prado Enea” Gran Reserva', buildWine('Prado Enea', 'Bodegas Muga')],
+  ['Guinness (4.2) 20 oz', buildBeer('Guiness')],
+  ['Bells Two Hearted, American IPA, 7% ABV', buildBeer('Two Hearted', "Bell's Brewery")],
+  ['Brew Dog Punk India Pale Ale', buildBeer('Punk IPA', 'BrewDog')],
+  ['Hazy Little Thing', buildBeer('Sierra Nevada Hazy Little Thing')],
+  ['Allagash White, Portland, Maine', buildBeer('Allagash White')],
+  ['1664', buildBeer('1664', 'Kronenbourg')],
+  ['Glenfiddich 12yr, Speyside', buildSpirit('Glenfiddich 12 Year Old')],
+  ['Glenfiddich 12 14', buildSpirit('Glenfiddich 12')],
+  ['山崎 12', buildSpirit('山崎 12')],
+])('"%s" is the logged %j', (line, drink) => {
+  expect(matchLine(line, [drink]).bucket).toBe('had');
+});
+
+test.each([
+  ['Keller Riesling Auslese', buildWine('Riesling Spätlese Feinherb', 'Keller')],
+  ['Keller Riesling Auslese', buildWine('Riesling', 'Keller')],
+  ['Glenfiddich 18', buildSpirit('Glenfiddich 12')],
+  ['Glenfiddich 18', buildSpirit('Glenfiddich')],
+  ['Muga Gran Reserva', buildWine('Muga Reserva')],
+  ['Muga Reserva', buildWine('Muga Gran Reserva')],
+  ['Johnnie Walker Blue', buildSpirit('Johnnie Walker Black')],
+  ['Johnnie Walker Red Label', buildSpirit('Johnnie Walker Green Label')],
+  ['Old Forester 1920', buildSpirit('Old Forester 1910')],
+  ['Bulleit Rye', buildSpirit('Bulleit Bourbon')],
+  ['Oyster Bay Sauvignon Blanc', CLOUDY_BAY],
+  ['Oyster Bay Sauvignon Blanc', buildWine('Sauvignon Blanc', 'Cloudy Bay')],
+  ['Cloudy Bay Chardonnay', CLOUDY_BAY],
+  ['Cloudy Bay Cabernet Sauvignon', CLOUDY_BAY],
+  ['Cloudy Bay “Te Koko” Sauvignon Blanc', CLOUDY_BAY],
+  ['Sauvignon Blanc', CLOUDY_BAY],
+  ['Meiomi Pinot Noir, California 2021 $14', buildWine('Pinot Noir')],
+  ['Mosel Riesling', buildWine('Riesling')],
+  ['Old Vine Zinfandel, Cline', buildWine('Old Vine Zinfandel', 'Bogle')],
+  ['Vacheron Sancerre Rouge', buildWine('Vacheron Sancerre')],
+  ['Billecart-Salmon Brut Rosé', buildWine('Billecart-Salmon Brut')],
+  ['William Fèvre Chablis 1er Cru', buildWine('Chablis', 'William Fèvre')],
+  ['Grapefruit Sculpin, Ballast Point', buildBeer('Sculpin', 'Ballast Point')],
+  ['Stone Double IPA', buildBeer('Stone IPA')],
+  ['Celebration, Sierra Nevada (Pale Ale)', buildBeer('Sierra Nevada Pale Ale')],
+  ['Heineken 0.0', buildBeer('Heineken')],
+  ['Heineken 0.0%', buildBeer('Heineken')],
+])('"%s" is not the logged %j', (line, drink) => {
+  expect(matchLine(line, [drink]).bucket).not.toBe('had');
+});
+
+test('a grape in its own field tells two wines of one name apart', () => {
+  const journal = [{ name: 'Cloudy Bay', grapes: ['Sauvignon Blanc'] }];
+
+  expect(matchLine('Cloudy Bay Chardonnay', journal).bucket).toBe('new');
+});
+
+test.each([
+  ['Meiomi, California', 'had'],
+  ['Silky, with ripe cherry', 'had'],
+  ['Wine List', 'had'],
+  ['La Crema, Sonoma', 'new'],
+])('a Pinot Noir with the detail "%s" is %s after one by Meiomi', (detail, expected) => {
+  const journal = [buildWine('Pinot Noir', 'Meiomi')];
+
+  expect(matchLine({ text: 'Pinot Noir', detail }, journal).bucket).toBe(expected);
+});
+
+test('a heading supplies the grape that the line leaves out', () => {
+  const lines = ['Jordan', 'Kistler'].map((text) => ({ text, detail: 'Chardonnay' }));
+  const journal = [buildWine('Jordan Cabernet'), buildWine('Kistler Chardonnay')];
+
+  expect(matchMenu(lines, journal).map(({ bucket }) => bucket)).toEqual(['new', 'had']);
+});
+
+test('the closest of several similar drinks is linked', () => {
+  const journal = [buildBeer('Lagunitas'), buildBeer('Lagunitas IPA'), buildBeer('IPA')];
+
+  expect(matchLine('Lagunitas IPA', journal).moment.name).toBe('Lagunitas IPA');
+});
+
+test('a drink is found among hundreds with the same name', () => {
+  const journal = Array.from({ length: 300 }, (_, index) => buildWine('Malbec', `Finca ${index}`));
+
+  expect(matchLine('Finca 250 Malbec', journal).moment.producer).toBe('Finca 250');
+});
+
+test('a had item gives the count, the last date and the latest rating', () => {
+  const journal = [
+    { ...CLOUDY_BAY, rating: 3, occurredAt: '2026-01-01T12:00:00.000Z' },
+    { ...CLOUDY_BAY, id: 'latest', occurredAt: '2026-03-01T12:00:00.000Z' },
+    { ...CLOUDY_BAY, rating: 4.5, occurredAt: '2026-02-01T12:00:00.000Z' },
+  ];
+
+  expect(matchLine(CLOUDY_BAY.name, journal)).toMatchObject({
+    moment: { id: 'latest' },
+    momentCount: 3,
+    rating: 4.5,
+    lastDate: '2026-03-01',
+  });
+});
