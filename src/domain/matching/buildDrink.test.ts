@@ -26,6 +26,14 @@ test('the fields and the inline price of a line are kept', () => {
   });
 });
 
+test.each([
+  ['Vajra Barolo ’19', 2019],
+  ["'97 Vajra Barolo", 1997],
+  ["Spier '21 Gables' Chenin", undefined],
+])('the vintage of "%s" is %s', (line, expected) => {
+  expect(matchLine(line).drink.vintage).toBe(expected);
+});
+
 test('a had item inherits the fields of its drink, with the vintage of the line', () => {
   const fields = { producer: 'Vajra', grapes: ['Nebbiolo'], region: 'Piedmont', category: 'wine' };
 

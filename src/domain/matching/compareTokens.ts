@@ -27,7 +27,7 @@ function sortLetters(token: string): string {
  */
 export function areTokensSimilar(first: string, second: string): boolean {
   if (first === second) return true;
-  const maxEditCount = getMaxEditCount(Math.min(first.length, second.length));
+  const maxEditCount = getMaxEditCount(Math.max(first.length, second.length));
   if (maxEditCount === 0 || Math.abs(first.length - second.length) > maxEditCount) return false;
   // An edit distance is slow without a JIT, and an error seldom hits both ends of a word.
   if (first[0] !== second[0] && first.at(-1) !== second.at(-1)) return false;

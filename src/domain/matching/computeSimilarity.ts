@@ -1,4 +1,5 @@
 import { getAspect } from '../dictionary/term';
+import { isDictionaryFeature } from '../taste/features';
 import type { Comparison } from './compareDrink';
 import { areTokensSimilar } from './compareTokens';
 import { isInitial, isProper, isSignificant, type Word } from './words';
@@ -37,9 +38,15 @@ function findNamingWords(comparison: Comparison): Word[] {
 }
 
 /** True for an extra word that adds information about the drink, without naming another. */
-function isAnnotation(word: Word, { lineWords, features, nameWords }: Comparison): boolean {
+function isAnnotation(word: Word, comparison: Comparison): boolean {
+  const { lineWords, features, nameWords, sharedWords } = comparison;
   const { words, category } = lineWords;
-  if (word.term) return !features.map(getAspect).includes(getAspect(word.term));
+  if (word.term) {
+    // "Cream" turns a logged "Ale" into another style.
+    const altersName = words.some((other) => other.term === word.term && sharedWords.has(other));
+    const knownAspects = features.filter(isDictionaryFeature).map(getAspect);
+    return !altersName && !knownAspects.includes(getAspect(word.term));
+  }
   if (word.role !== 'number') return isInitial(word);
   // A bin number or a price. After a beer, it may be a strength class instead: Rochefort 8.
   const isPriceLikely = category === 'wine' || nameWords.some(({ role }) => role === 'number');

@@ -37,6 +37,7 @@ test.each([
   ['Glenfiddich 18', buildSpirit('Glenfiddich 12')],
   ['Glenfiddich 18', buildSpirit('Glenfiddich')],
   ['Muga Gran Reserva', buildWine('Muga Reserva')],
+  ['Muga, gran reserva', buildWine('Muga Reserva')],
   ['Muga Reserva', buildWine('Muga Gran Reserva')],
   ['Johnnie Walker Blue', buildSpirit('Johnnie Walker Black')],
   ['Johnnie Walker Red Label', buildSpirit('Johnnie Walker Green Label')],
@@ -55,6 +56,7 @@ test.each([
   ['Billecart-Salmon Brut Rosé', buildWine('Billecart-Salmon Brut')],
   ['William Fèvre Chablis 1er Cru', buildWine('Chablis', 'William Fèvre')],
   ['Grapefruit Sculpin, Ballast Point', buildBeer('Sculpin', 'Ballast Point')],
+  ['Black Sheep Pale Ale', buildBeer('Black Sheep Ale')],
   ['Stone Double IPA', buildBeer('Stone IPA')],
   ['Celebration, Sierra Nevada (Pale Ale)', buildBeer('Sierra Nevada Pale Ale')],
   ['Heineken 0.0', buildBeer('Heineken')],
@@ -78,6 +80,12 @@ test.each([
   const journal = [buildWine('Pinot Noir', 'Meiomi')];
 
   expect(matchLine({ text: 'Pinot Noir', detail }, journal).bucket).toBe(expected);
+});
+
+test('a qualifier on the next line tells two wines apart', () => {
+  const line = { text: 'Muga', detail: 'Gran Reserva, Rioja' };
+
+  expect(matchLine(line, [buildWine('Muga Reserva')]).bucket).toBe('new');
 });
 
 test('a heading supplies the grape that the line leaves out', () => {

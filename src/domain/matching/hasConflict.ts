@@ -2,7 +2,7 @@ import { getAspect, isWineColor } from '../dictionary/term';
 import { expandTerms, isDictionaryFeature } from '../taste/features';
 import { alignWords } from './alignWords';
 import type { Comparison } from './compareDrink';
-import { getWordTerms, isInitial, isProper, isSignificant, type Word } from './words';
+import { getWordTerms, isInitial, isProper, isQualifier, isSignificant, type Word } from './words';
 
 const LOWERCASE_WORD = /(?:^|\s)\p{Ll}{4}/u;
 
@@ -21,7 +21,7 @@ function hasNumberConflict({
 /** Reserva is not Gran Reserva. The "Extra" of an added "Extra Brut" only describes the drink. */
 function hasQualifierConflict(comparison: Comparison): boolean {
   const { nameWords, missingWords, extraWords, hasQuotedName } = comparison;
-  const isQualifier = (word: Word): boolean => word.role === 'qualifier';
+
   if (missingWords.some(isQualifier)) return true;
   const extraQualifiers = extraWords.filter(isQualifier);
   // A cuvée or a vineyard has one classification, but it can come in two colors.
@@ -30,6 +30,14 @@ function hasQualifierConflict(comparison: Comparison): boolean {
   }
   const addedTerms = getWordTerms(extraWords.filter((word) => !isQualifier(word)));
   return extraQualifiers.some(({ term }) => !term || !addedTerms.includes(term));
+}
+
+/** The name's qualifier is on the next line, beside another: "Muga", then "Gran Reserva". */
+function hasContinuedQualifier({ lineWords, sharedWords }: Comparison): boolean {
+  return lineWords.continuationPhrases.some(({ words }) => {
+    const isShared = words.filter(isQualifier).map((word) => sharedWords.has(word));
+    return !words.some(isProper) && isShared.includes(true) && isShared.includes(false);
+  });
 }
 
 /** The line has another name in place of part of the drink's: Les Clos for Les Preuses. */
@@ -86,6 +94,7 @@ function isTooGeneric({ nameWords, producerWords, sharedWords, extraWords }: Com
 const CONFLICT_RULES = [
   hasNumberConflict,
   hasQualifierConflict,
+  hasContinuedQualifier,
   hasProducerConflict,
   isTooGeneric,
   hasReplacedName,

@@ -73,7 +73,7 @@ export function matchLines(lines: readonly MenuLine[], context: MatchContext): L
   const { drinkIndex, tasteStatistics, currentYear } = context;
   const affinitiesByCategory = new Map<Category, Affinities>();
 
-  return guessCategories(readLines(lines)).map(({ line, category }) => {
+  return guessCategories(readLines(lines, currentYear)).map(({ line, category }) => {
     const lineWords = readLineWords(line, category);
 
     const fields = { drink: buildDrink(lineWords, currentYear), price: line.price };

@@ -1,7 +1,9 @@
+import { CATEGORIES } from '../drink';
 import { findStrength } from '../menu/figures';
 import { splitPrice } from '../menu/price';
 import { truncateText } from '../text';
 import { removeFigures } from './removeFigures';
+import { isProper, readWords } from './words';
 
 /** A reviewed line of a scan. */
 export interface MenuLine {
@@ -28,15 +30,34 @@ export const PHRASE_SEPARATOR = /[,;:|•·©®~()[\]–—]| [-/]|[-/] /;
 
 /** Two or more lowercase words that end a capitalized line: "Alamos Malbec, rich and plummy". */
 const INLINE_DESCRIPTION = /^(.*\p{Lu}\P{Lu}*?)(?:[,:]| [-–—|]) (\p{Ll}+,? \p{Ll}\P{Lu}*)$/u;
+const MIN_PROSE_WORD_COUNT = 2;
+/** "’19", unless the mark opens a quotation. */
+const SHORT_VINTAGE = /(?<=^|\s)['‘’](\d\d)(?=$|[\s,])(?!.*['’](?:$|[\s,]))/;
 const DETAIL_SEPARATOR = ' · ';
 /** Bounds the work per line; no drink needs more to be identified. */
 const MAX_TEXT_LENGTH = 400;
 
-export function readLines(lines: readonly MenuLine[]): ListedDrink[] {
+function expandShortVintage(text: string, currentYear: number): string {
+  return text.replace(SHORT_VINTAGE, (_, digits: string) => {
+    const age = (currentYear - Number(digits)) % 100;
+    return String(currentYear - age);
+  });
+}
+
+/** "rich and plummy" is a description, while "pinot noir" and "gran reserva" continue the name. */
+function splitInlineDescription(text: string): { name: string; description?: string } {
+  const [, name = text, description = ''] = INLINE_DESCRIPTION.exec(text) ?? [];
+  const isProse = CATEGORIES.every(
+    (category) => readWords(description, category).filter(isProper).length >= MIN_PROSE_WORD_COUNT,
+  );
+  return isProse ? { name, description } : { name: text };
+}
+
+export function readLines(lines: readonly MenuLine[], currentYear: number): ListedDrink[] {
   const details = lines.map(({ detail }) => (detail ? detail.split(DETAIL_SEPARATOR) : []));
   return lines.map((line, index) => {
     const { text, price } = splitPrice(truncateText(line.text, MAX_TEXT_LENGTH));
-    const [, name = text, description] = INLINE_DESCRIPTION.exec(text) ?? [];
+    const { name, description } = splitInlineDescription(expandShortVintage(text, currentYear));
     const listedDrink: ListedDrink = {
       text: removeFigures(name),
       price: price ?? line.price,

@@ -2,8 +2,6 @@ import { findStrength, isVolume } from '../menu/figures';
 
 const DIGIT = /\d/;
 const NUMBER_WITH_UNIT = /\b\d[\d.,]{0,7} ?[a-z]{1,3}\b/gi;
-/** A strength without its unit: "(4.8)". */
-const BRACKETED_DECIMAL = /\(\d{1,2}[.,]\d\)/g;
 /** Names the alcohol-free version of a drink, so it stays. */
 const ZERO_STRENGTH = /^0(?:[.,]0)? ?%/;
 
@@ -18,7 +16,7 @@ function removeStrengths(text: string): string {
 /** Replaces each strength and volume with a comma, since it separates the text around it. */
 export function removeFigures(text: string): string {
   if (!DIGIT.test(text)) return text;
-  return removeStrengths(text)
-    .replace(BRACKETED_DECIMAL, ',')
-    .replace(NUMBER_WITH_UNIT, (figure) => (isVolume(figure.replace(' ', '')) ? ',' : figure));
+  return removeStrengths(text).replace(NUMBER_WITH_UNIT, (figure) =>
+    isVolume(figure.replace(' ', '')) ? ',' : figure,
+  );
 }

@@ -18,9 +18,9 @@ export const COMPANY_WORDS = toWordSet(`
 `);
 
 /** Appellation classes, dietary marks and packaging: they never tell two drinks apart. */
-export const LISTING_WORDS = toWordSet(`
-  aoc aop ava bin bio bottle bottled btl can cans cuvee doc doca docg dop draft draught gf glass igp
-  igt keg list magnum menu monopole nv organic pint vdf ve vegan vegetarian vg vin vino vinos vins
+const LISTING_WORDS = toWordSet(`
+  aoc aop ava bin bio bottled can cans cuvee doc doca docg dop draft draught fass fut gf igp igt keg
+  list magnum menu monopole nv organic pression spina vdf ve vegan vegetarian vg vin vino vinos vins
 `);
 
 const NATIONALITIES = toWordSet(`

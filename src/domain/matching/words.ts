@@ -2,6 +2,7 @@ import { findTerms } from '../dictionary/findTerms';
 import { isVintageToken } from '../dictionary/isVintageToken';
 import { isDescriptor, type Term } from '../dictionary/term';
 import type { Category } from '../drink';
+import { isServing } from '../menu/figures';
 import { foldConfusables } from './compareTokens';
 import { repairTokens } from './repairTokens';
 import { tokenizeName } from './tokenizeName';
@@ -25,7 +26,7 @@ export interface Word {
 const NUMBER = /^\d+$/;
 
 function getRole(token: string, category: Category, term?: Term): WordRole {
-  if (isFiller(token) || isVintageToken(token, category)) return 'filler';
+  if (isFiller(token) || isServing(token) || isVintageToken(token, category)) return 'filler';
   if (NUMBER.test(token)) return 'number';
   if (QUALIFIERS.has(token)) return 'qualifier';
   if (!term || term.kind === 'brand') return 'proper';
@@ -56,6 +57,10 @@ export function isSignificant(word: Word): boolean {
 
 export function isProper(word: Word): boolean {
   return word.role === 'proper';
+}
+
+export function isQualifier(word: Word): boolean {
+  return word.role === 'qualifier';
 }
 
 /** True for a single Latin letter, which is an initial, a dietary mark or an OCR error. */
