@@ -13,7 +13,7 @@ export type TabParamList = {
 };
 
 export interface CaptureParams {
-  /** The moment to edit. Without it, Capture logs a new one. */
+  /** The moment to edit, the draft to reopen, or the id to give a new moment. */
   momentId?: string;
   /** Initial fields of a new moment. */
   prefill?: Drink & { price?: string };

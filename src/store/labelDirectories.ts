@@ -1,5 +1,6 @@
 import type { LabelKind, LabelRecord } from '../domain/label';
 import { LabelDirectory } from '../domain/LabelDirectory';
+import type { TagResolver } from '../domain/taste/tagFeatures';
 import type { RecordReader } from './RecordStore';
 
 const directoriesBySnapshot = new WeakMap<readonly LabelRecord[], LabelDirectory>();
@@ -21,4 +22,9 @@ export function getLabelTexts(
   return getLabelDirectory(records, kind)
     .resolveIds(recordIds)
     .map(({ label }) => label);
+}
+
+export function getTagResolver(records: RecordReader): TagResolver {
+  const tags = getLabelDirectory(records, 'tags');
+  return (tagId) => tags.findById(tagId);
 }

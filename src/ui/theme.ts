@@ -8,12 +8,16 @@ export const MIN_TOUCH_SIZE = 44;
 /** Text follows Dynamic Type up to this multiple of its size. */
 export const MAX_FONT_SCALE = 2;
 
+/** A longer drink name is set in a smaller title size. */
+export const LONG_NAME_LENGTH = 45;
+
 const SERIF = 'Fraunces_600SemiBold';
 const SERIF_ITALIC = 'Fraunces_400Regular_Italic';
 
 export const TYPOGRAPHY = {
   largeTitle: { fontFamily: SERIF, fontSize: 34, lineHeight: 42 },
   title: { fontFamily: SERIF, fontSize: 28, lineHeight: 34 },
+  lead: { fontFamily: SERIF, fontSize: 24, lineHeight: 31 },
   heading: { fontFamily: SERIF, fontSize: 20, lineHeight: 26 },
   drinkName: { fontFamily: SERIF, fontSize: 17, lineHeight: 22 },
   note: { fontFamily: SERIF_ITALIC, fontSize: 18, lineHeight: 27 },

@@ -1,6 +1,12 @@
-import { DAY_MS, getWallTimeMs, type LocalDate, type MomentTime } from '../../domain/localTime';
+import {
+  DAY_MS,
+  getMomentDate,
+  getWallTimeMs,
+  type LocalDate,
+  type MomentTime,
+} from '../../domain/localTime';
 
-export const NO_DATE = 'No date';
+const NO_DATE = 'No date';
 
 /** Formats a wall time (see `getWallTimeMs`) in the device's locale. Formatters are slow to build. */
 function createFormatter(options: Intl.DateTimeFormatOptions): (wallTimeMs: number) => string {
@@ -34,13 +40,16 @@ export function formatMonth(monthStartMs: number | undefined, today: LocalDate):
 }
 
 /** Returns "Today", "Yesterday", "Jan 3", or "Dec 28, 2026" in another year. */
+export function formatLocalDate(date: LocalDate, today: LocalDate): string {
+  const dateMs = Date.parse(date);
+  if (date === today) return 'Today';
+  if (dateMs === Date.parse(today) - DAY_MS) return 'Yesterday';
+  return (isCurrentYear(dateMs, today) ? formatDayAndMonth : formatDayMonthAndYear)(dateMs);
+}
+
 export function formatShortDate(time: MomentTime, today: LocalDate): string {
-  const wallTimeMs = getWallTimeMs(time);
-  if (wallTimeMs === undefined) return NO_DATE;
-  const dayOffset = Math.floor((wallTimeMs - Date.parse(today)) / DAY_MS);
-  if (dayOffset === 0) return 'Today';
-  if (dayOffset === -1) return 'Yesterday';
-  return (isCurrentYear(wallTimeMs, today) ? formatDayAndMonth : formatDayMonthAndYear)(wallTimeMs);
+  const date = getMomentDate(time);
+  return date === undefined ? NO_DATE : formatLocalDate(date, today);
 }
 
 /** Returns "Today, 8:42 PM". */

@@ -14,3 +14,9 @@ export function joinParts(parts: (string | false | undefined)[], separator = ' Â
 export function describeRating(rating: number | undefined): string {
   return rating ? `${rating.toLocaleString()} of ${MAX_RATING} stars` : 'Not rated';
 }
+
+/** Returns "once", "twice" or "3 times". */
+export function formatTimes(count: number): string {
+  if (count === 1) return 'once';
+  return count === 2 ? 'twice' : formatCount(count, 'time');
+}
