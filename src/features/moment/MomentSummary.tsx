@@ -1,0 +1,81 @@
+import Tag from 'lucide-react-native/icons/tag';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDrinkTitle } from '../../domain/drink';
+import type { Moment } from '../../domain/moment';
+import { rateMoment, toggleFavorite } from '../../store/commands/moments';
+import { useJournal } from '../../store/hooks/useJournal';
+import { useLabelDirectory } from '../../store/hooks/useLabelDirectory';
+import { CATEGORY_LABELS, CategoryIcon } from '../../ui/category';
+import { Chip, ChipGroup } from '../../ui/Chip';
+import { FavoriteButton } from '../../ui/FavoriteButton';
+import { formatLongDateTime } from '../../ui/format/formatDate';
+import { layout } from '../../ui/layout';
+import { RatingInput } from '../../ui/RatingInput';
+import { Text } from '../../ui/Text';
+import { LONG_NAME_LENGTH } from '../../ui/theme';
+import { useWriteErrorAlert } from '../../ui/writeErrors';
+
+/** The date, name, rating, note, people and tags of a moment. */
+export function MomentSummary({ moment }: { moment: Moment }): ReactElement {
+  const journal = useJournal();
+  const showWriteError = useWriteErrorAlert();
+  const people = useLabelDirectory('people').resolveIds(moment.personIds);
+  const tags = useLabelDirectory('tags').resolveIds(moment.tagIds);
+  return (
+    <View style={styles.summary}>
+      <View style={layout.row}>
+        <CategoryIcon category={moment.category} />
+        <Text variant="callout" color="textSecondary" style={layout.fill}>
+          {CATEGORY_LABELS[moment.category]} · {formatLongDateTime(moment)}
+        </Text>
+      </View>
+      <Text
+        variant={moment.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+        accessibilityRole="header"
+        selectable
+      >
+        {formatDrinkTitle(moment)}
+      </Text>
+      <View style={[layout.row, styles.ratingRow]}>
+        <RatingInput
+          accessibilityLabel="Rating"
+          pitch={38}
+          rating={moment.rating ?? 0}
+          onChange={(rating) =>
+            void rateMoment(journal, moment.id, rating || undefined).catch(showWriteError)
+          }
+        />
+        <Text variant="caption" color="textSecondary" style={layout.fill}>
+          {moment.rating === undefined && 'Tap to rate'}
+        </Text>
+        <FavoriteButton
+          isFavorite={moment.favorite}
+          onToggle={() => void toggleFavorite(journal, moment.id).catch(showWriteError)}
+        />
+      </View>
+      {moment.note !== undefined && (
+        <Text variant="note" selectable>
+          {moment.note}
+        </Text>
+      )}
+      {people.length + tags.length > 0 && (
+        <ChipGroup>
+          {people.map(({ id, label }) => (
+            <Chip key={id} label={label} icon={Users} />
+          ))}
+          {tags.map(({ id, label }) => (
+            <Chip key={id} label={label} icon={Tag} />
+          ))}
+        </ChipGroup>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 8 },
+  /** Aligns the first star, which has padding of its own, with the text. */
+  ratingRow: { marginLeft: -5, marginTop: -4 },
+});
