@@ -1,4 +1,5 @@
 import type { Drink } from '../drink';
+import type { LocalDate } from '../localTime';
 import type { Photo } from '../moment';
 import type { Frame } from '../recognizedPage';
 import type { Timestamp } from '../syncedRecord';
@@ -13,12 +14,20 @@ export type LineVerdict = {
   drink: Drink;
   price?: string;
 } & (
-  | { bucket: 'had'; matchedMomentId: string }
+  | {
+      bucket: 'had';
+      matchedMomentId: string;
+      momentCount: number;
+      rating?: number;
+      lastDate?: LocalDate;
+    }
   | { bucket: 'match'; fitScore: number; reason: string }
   | { bucket: 'new'; knownProducer?: string }
 );
 
-export type Bucket = LineVerdict['bucket'];
+export const BUCKETS = ['had', 'match', 'new'] as const;
+
+export type Bucket = (typeof BUCKETS)[number];
 
 export interface ScanLine {
   id: string;
@@ -34,8 +43,6 @@ export interface ScanLine {
   pageIndex?: number;
   frame?: Frame;
   verdict?: LineVerdict;
-  /** The moment that the drinker logged from this line. */
-  loggedMomentId?: string;
 }
 
 export interface Scan {

@@ -1,0 +1,122 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDrinkTitle } from '../../domain/drink';
+import type { LocalDate } from '../../domain/localTime';
+import type { VerdictItem } from '../../domain/scan/groupVerdicts';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { useToday } from '../../services/useToday';
+import { useActiveMoment } from '../../store/hooks/useRecords';
+import { Button } from '../../ui/Button';
+import { CATEGORY_LABELS } from '../../ui/category';
+import { ChipButton } from '../../ui/Chip';
+import { DrinkThumbnail } from '../../ui/DrinkThumbnail';
+import { formatLocalDate } from '../../ui/format/formatDate';
+import { describeRating, formatTimes, joinParts } from '../../ui/format/formatText';
+import { IconButton } from '../../ui/IconButton';
+import { layout } from '../../ui/layout';
+import { RatingStars } from '../../ui/RatingStars';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { FitRing, formatFit } from './FitRing';
+import type { LineLogging } from './useLineLogging';
+
+const THUMBNAIL_SIZE = 48;
+
+function explainVerdict(item: VerdictItem, today: LocalDate): string {
+  switch (item.bucket) {
+    case 'had':
+      return joinParts([
+        `Had ${formatTimes(item.momentCount)}`,
+        item.lastDate && formatLocalDate(item.lastDate, today),
+      ]);
+    case 'match':
+      return item.reason;
+    case 'new': {
+      if (item.knownProducer !== undefined) return `You’ve had others from ${item.knownProducer}`;
+      const { category, grapes, region, style } = item.drink;
+      return joinParts([grapes[0] ?? style, region]) || CATEGORY_LABELS[category];
+    }
+  }
+}
+
+interface ResultRowProps {
+  item: VerdictItem;
+  logging: LineLogging;
+}
+
+export function ResultRow({ item, logging }: ResultRowProps): ReactElement {
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const loggedMoment = useActiveMoment(logging.momentIdsByLineId[item.lineId] ?? '');
+  const title = formatDrinkTitle(item.drink);
+  const caption = joinParts([explainVerdict(item, today), item.price]);
+  const linkedMomentId = item.bucket === 'had' ? item.matchedMomentId : loggedMoment?.id;
+  const spokenScore =
+    item.bucket === 'had'
+      ? describeRating(item.rating)
+      : item.bucket === 'match' && `${formatFit(item.fitScore)} match`;
+
+  function openMoment(momentId: string): void {
+    navigation.navigate('MomentDetail', { momentId });
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        accessibilityLabel={joinParts([title, spokenScore, caption], ', ')}
+        onPress={() => (linkedMomentId ? openMoment(linkedMomentId) : logging.openCapture(item))}
+        style={[layout.mediaRow, styles.summary]}
+      >
+        {item.bucket === 'match' ? (
+          <FitRing fitScore={item.fitScore} size={THUMBNAIL_SIZE} />
+        ) : (
+          <DrinkThumbnail drink={item.drink} size={THUMBNAIL_SIZE} />
+        )}
+        <View style={styles.text}>
+          <Text variant="drinkName" numberOfLines={3}>
+            {title}
+          </Text>
+          {item.bucket === 'had' && item.rating !== undefined && (
+            <RatingStars rating={item.rating} />
+          )}
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        </View>
+      </Touchable>
+      {loggedMoment ? (
+        <ChipButton
+          label="Logged"
+          accessibilityLabel={`Open your moment of ${title}`}
+          tone="subtle"
+          icon={Check}
+          onPress={() => openMoment(loggedMoment.id)}
+        />
+      ) : (
+        <>
+          <Button
+            label="Log"
+            accessibilityLabel={`Log ${title}`}
+            variant="plain"
+            size="small"
+            onPress={() => logging.openCapture(item)}
+          />
+          <IconButton
+            icon={Plus}
+            accessibilityLabel={`Quick-log ${title}`}
+            variant="secondary"
+            onPress={() => void logging.logImmediately(item)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 12 },
+  summary: { flex: 1, paddingRight: 4 },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,127 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { addBlankLine, hasText } from '../../domain/scan/editScan';
+import type { Scan } from '../../domain/scan/scan';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useJournal } from '../../store/hooks/useJournal';
+import { BottomBar } from '../../ui/BottomBar';
+import { BusyCard } from '../../ui/BusyCard';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { formatCount } from '../../ui/format/formatText';
+import { IconButton } from '../../ui/IconButton';
+import { layout } from '../../ui/layout';
+import { NavigationBar } from '../../ui/NavigationBar';
+import { Screen } from '../../ui/Screen';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { ReviewList, type ReviewListHandle } from './ReviewList';
+import { ScanPhoto } from './ScanPhoto';
+import { usePageActions } from './usePageActions';
+import { useScanEditor } from './useScanEditor';
+
+function ScanReview({ storedScan }: { storedScan: Scan }): ReactElement {
+  const journal = useJournal();
+  const editor = useScanEditor(storedScan);
+  const { scan, editScan } = editor;
+  const { addPage, retakePage, cropPage } = usePageActions(editor);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  const [selectedLineId, setSelectedLineId] = useState<string>();
+  const [chosenPageIndex, setChosenPageIndex] = useState(0);
+  const selectedLine = scan.lines.find((line) => line.id === selectedLineId);
+  const pageIndex = selectedLine?.pageIndex ?? chosenPageIndex;
+  const drinkCount = scan.lines.filter(hasText).length;
+
+  const listRef = useRef<ReviewListHandle>(null);
+  const [addedLineId, setAddedLineId] = useState<string>();
+  useEffect(() => {
+    if (addedLineId !== undefined) listRef.current?.scrollToEnd({ animated: false });
+  }, [addedLineId]);
+
+  function addDrink(): void {
+    const lineId = journal.createId();
+    editScan((current) => addBlankLine(current, lineId));
+    setSelectedLineId(lineId);
+    setAddedLineId(lineId);
+  }
+
+  function showPage(index: number): void {
+    setSelectedLineId(undefined);
+    setChosenPageIndex(index);
+  }
+
+  function showResults(): void {
+    Keyboard.dismiss();
+    void editor.showResults();
+  }
+
+  if (editor.isReading) {
+    return (
+      <Screen>
+        <NavigationBar />
+        <ScrollContent>
+          <BusyCard message="Reading the menu…" />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <NavigationBar
+        title={drinkCount > 0 ? `${formatCount(drinkCount, 'drink')} found` : 'Review'}
+        trailing={<IconButton icon={ImagePlus} accessibilityLabel="Add page" onPress={addPage} />}
+      />
+      <ScanPhoto
+        photos={scan.photos}
+        pageIndex={pageIndex}
+        frame={selectedLine?.frame}
+        onShowPage={showPage}
+        onCrop={(photoUri) => void cropPage(pageIndex, photoUri)}
+      />
+      <ReviewList
+        ref={listRef}
+        scan={scan}
+        editScan={editScan}
+        selectedLineId={selectedLineId}
+        onSelectLine={setSelectedLineId}
+        emptyState={
+          <EmptyState
+            icon={ScanSearch}
+            title="No drinks found"
+            message="Retake the photo with the list flat and well lit, or add the drinks yourself."
+          />
+        }
+      />
+      <BottomBar>
+        {!isKeyboardVisible && (
+          <View style={layout.row}>
+            <Button
+              label="Add drink"
+              variant="plain"
+              size="small"
+              icon={Plus}
+              onPress={addDrink}
+              style={layout.fill}
+            />
+          </View>
+        )}
+        {scan.lines.length > 0 ? (
+          <Button label="Match" isDisabled={drinkCount === 0} onPress={showResults} />
+        ) : (
+          <Button label="Retake photo" icon={Camera} onPress={() => retakePage(pageIndex)} />
+        )}
+      </BottomBar>
+    </Screen>
+  );
+}
+
+export function ScanReviewScreen({ route }: RootScreenProps<'ScanReview'>): ReactElement | null {
+  const scan = useJournal().records.getRecord('scans', route.params.scanId);
+  return scan ? <ScanReview storedScan={scan} /> : null;
+}
