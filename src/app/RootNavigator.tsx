@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { CaptureScreen } from '../features/capture/CaptureScreen';
+import { FeatureMomentsScreen } from '../features/journal/FeatureMomentsScreen';
+import { FiltersScreen } from '../features/journal/FiltersScreen';
+import { MomentDetailScreen } from '../features/moment/MomentDetailScreen';
+import { PhotoViewerScreen } from '../features/moment/PhotoViewerScreen';
+import { ScanResultsScreen } from '../features/scan/ScanResultsScreen';
+import { ScanReviewScreen } from '../features/scan/ScanReviewScreen';
+import { AboutScreen } from '../features/settings/AboutScreen';
+import { TagsAndPeopleScreen } from '../features/settings/TagsAndPeopleScreen';
+import type { RootStackParamList } from '../navigation/routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="MomentDetail" component={MomentDetailScreen} />
+      <Stack.Screen name="FeatureMoments" component={FeatureMomentsScreen} />
+      <Stack.Screen name="ScanReview" component={ScanReviewScreen} />
+      <Stack.Screen name="ScanResults" component={ScanResultsScreen} />
+      <Stack.Screen name="TagsAndPeople" component={TagsAndPeopleScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Group screenOptions={{ presentation: 'modal' }}>
+        <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen name="Filters" component={FiltersScreen} />
+      </Stack.Group>
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        options={{ animation: 'fade' }}
+      />
+    </Stack.Navigator>
+  );
+}
