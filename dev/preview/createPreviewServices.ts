@@ -1,0 +1,58 @@
+import { systemClock } from '../../src/services/clock';
+import type { Services } from '../../src/services/services';
+import { createManualLifecycle, type ManualLifecycle } from '../stand-ins/manualLifecycle';
+import { StorageFaults } from '../stand-ins/StorageFaults';
+import { webRandom } from '../stand-ins/webRandom';
+import { createPreviewDocumentPicker, downloadFile } from './browserFiles';
+import { PhoneSafeAreaProvider } from './PhoneFrame';
+import { PreviewDatePicker } from './PreviewDatePicker';
+import { createPreviewDialogs, type PreviewDialogs } from './previewDialogs';
+import { createPreviewPhotoPicker } from './previewPhotoPicker';
+import { openPreviewDatabase, openPreviewFileSystem } from './previewStorage';
+import { PreviewSwitch } from './PreviewSwitch';
+import { createTesseractRecognizer } from './tesseractRecognizer';
+
+/** The services, with the controls that their stand-ins add. */
+export interface PreviewServices extends Services {
+  dialogs: PreviewDialogs;
+  faults: StorageFaults;
+  lifecycle: ManualLifecycle;
+}
+
+/** A hidden browser tab counts as the background. */
+function createTabLifecycle(): ManualLifecycle {
+  const lifecycle = createManualLifecycle();
+  document.addEventListener('visibilitychange', () =>
+    lifecycle.setState(document.hidden ? 'background' : 'active'),
+  );
+  return lifecycle;
+}
+
+export async function createPreviewServices(storageName: string): Promise<PreviewServices> {
+  const faults = new StorageFaults();
+  const dialogs = createPreviewDialogs();
+  const fileSystem = faults.wrapFileSystem(await openPreviewFileSystem(storageName));
+  return {
+    clock: systemClock,
+    database: faults.wrapDatabase(await openPreviewDatabase(storageName)),
+    DatePicker: PreviewDatePicker,
+    dialogs,
+    documentPicker: createPreviewDocumentPicker(fileSystem),
+    faults,
+    fileSystem,
+    haptics: { playFeedback: () => undefined },
+    lifecycle: createTabLifecycle(),
+    photoPicker: createPreviewPhotoPicker(fileSystem, dialogs),
+    random: webRandom,
+    SafeAreaProvider: PhoneSafeAreaProvider,
+    sharing: {
+      shareText: (message) => void dialogs.showAlert({ title: 'Share sheet', message }),
+      shareFile: (uri) => downloadFile(fileSystem, uri),
+    },
+    Switch: PreviewSwitch,
+    systemSettings: {
+      openAppSettings: () => void dialogs.showAlert({ title: 'An iPhone opens Settings here' }),
+    },
+    textRecognizer: createTesseractRecognizer(fileSystem),
+  };
+}

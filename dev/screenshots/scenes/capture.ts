@@ -1,0 +1,25 @@
+import type { Scene } from '../scene';
+
+export const scenes: Scene[] = [
+  {
+    path: '/?sample',
+    async runScene({ app, saveScreenshot }) {
+      await app.pressControl('Add moment');
+      await saveScreenshot('capture');
+      await app.pressControl('Save');
+      await saveScreenshot('capture-invalid');
+      await app.fillField('Drink name', 'Barolo 2018');
+      await app.getControl('Rating').click({ position: { x: 200, y: 22 } });
+      await saveScreenshot('capture-typing');
+      await app.fillField('People', 'Sam, Priya,');
+      await app.fillField('Tags', 'Smo');
+      await app.scrollDown(2000);
+      await saveScreenshot('capture-details');
+      await app.configureServices(({ faults }) => (faults.isStorageFull = true));
+      await app.pressControl('Save');
+      await saveScreenshot('capture-storage-full');
+      await app.pressControl('Cancel');
+      await saveScreenshot('capture-discard');
+    },
+  },
+];

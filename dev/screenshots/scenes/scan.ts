@@ -1,0 +1,40 @@
+import { drawMenuPhoto } from '../../browser/drawMenuPhoto';
+import type { Scene } from '../scene';
+
+export const scenes: Scene[] = [
+  {
+    path: '/?sample',
+    async runScene({ app, browser, saveScreenshot }) {
+      await app.pressControl('Scan');
+      await app.chooseFile('Choose from library', await drawMenuPhoto(browser));
+      await saveScreenshot('scan-reading');
+      await app.waitForText(/drinks found/);
+      await saveScreenshot('review');
+      await app.pressControl('Drink 2');
+      await saveScreenshot('review-selected');
+      await app.pressControl(/^Missing a drink/);
+      await app.scrollDown(2000);
+      await saveScreenshot('review-omitted');
+      await app.pressControl('Match');
+      await saveScreenshot('results');
+      await app.pressControl(/^Quick-log Barbaresco/);
+      await app.scrollDown(2000);
+      await saveScreenshot('results-logged');
+      await app.pressControl('Undo');
+      await app.pressControl('Back');
+      await app.pressControl('Back');
+      await saveScreenshot('scan');
+      await app.chooseFile('Take photo', await drawMenuPhoto(browser, {}));
+      await app.waitForText('No drinks found');
+      await saveScreenshot('review-empty');
+      await app.pressControl('Back');
+      await app.configureServices(({ photoPicker }) => {
+        photoPicker.pickImages = async ({ source }) => ({ kind: 'denied', source });
+      });
+      await app.pressControl('Take photo');
+      await saveScreenshot('scan-camera-denied');
+      await app.pressControl('Choose from library');
+      await saveScreenshot('scan-library-denied');
+    },
+  },
+];
