@@ -28,6 +28,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   setupFiles: ['@shopify/flash-list/jestSetup', './test/setup.ts'],
+  setupFilesAfterEnv: ['./test/failOnConsole.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
