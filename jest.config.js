@@ -12,8 +12,6 @@ const ES_MODULE_PACKAGES = [
   'tinybase',
   'arktype',
   'uuid',
-  'fast-check',
-  'pure-rand',
   'modern-tar',
   'd3-dsv',
   '@exodus/bytes',
