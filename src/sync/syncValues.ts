@@ -1,0 +1,3 @@
+import { defineValue } from '../store/storedValues';
+
+export const ICLOUD_SYNC_ENABLED = defineValue<boolean>('icloudSyncEnabled', false);
