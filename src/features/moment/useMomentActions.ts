@@ -1,4 +1,4 @@
-import { formatDrinkTitle, pickDrinkFields } from '../../domain/drink';
+import { pickDrinkFields } from '../../domain/drink';
 import { RETENTION_DAYS, type Moment } from '../../domain/moment';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useServices } from '../../services/useServices';
@@ -22,7 +22,8 @@ export function useMomentActions(moment: Moment): MomentActions {
     repeatMoment: () => navigation.navigate('Capture', { prefill: pickDrinkFields(moment) }),
     async confirmDeletion() {
       const isConfirmed = await dialogs.requestConfirmation({
-        title: `Delete “${formatDrinkTitle(moment)}”?`,
+        // An open alert stays above the lock screen, so it names nothing from the journal.
+        title: 'Delete this moment?',
         message: `You can restore it from Recently Deleted, in Settings, for ${RETENTION_DAYS} days.`,
         confirmLabel: 'Delete',
         isDestructive: true,
