@@ -1,6 +1,6 @@
 import type { Category } from '../drink';
+import { getOrCreate } from '../getOrCreate';
 import { tokenizeText } from '../text';
-import { getOrCreate } from './getOrCreate';
 import { getTerms } from './getTerms';
 import type { Term } from './term';
 

@@ -1,4 +1,4 @@
-import { getOrCreate } from '../dictionary/getOrCreate';
+import { getOrCreate } from '../getOrCreate';
 import type { Moment } from '../moment';
 import type { MomentIndex } from '../momentIndex';
 import { tokenizeText } from '../text';

@@ -1,5 +1,5 @@
-import { getOrCreate } from '../dictionary/getOrCreate';
 import type { Category } from '../drink';
+import { getOrCreate } from '../getOrCreate';
 import type { Moment } from '../moment';
 import type { MomentIndex } from '../momentIndex';
 import { foldConfusables } from './compareTokens';

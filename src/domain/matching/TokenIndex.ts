@@ -1,4 +1,4 @@
-import { getOrCreate } from '../dictionary/getOrCreate';
+import { getOrCreate } from '../getOrCreate';
 import { areTokensSimilar, foldConfusables, MIN_LENGTH_FOR_ONE_EDIT } from './compareTokens';
 
 const AFFIX_LENGTH = 3;

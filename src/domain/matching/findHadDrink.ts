@@ -1,4 +1,4 @@
-import { getOrCreate } from '../dictionary/getOrCreate';
+import { getOrCreate } from '../getOrCreate';
 import { compareDrink } from './compareDrink';
 import { computeSimilarity } from './computeSimilarity';
 import type { DrinkIndex } from './DrinkIndex';

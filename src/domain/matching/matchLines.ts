@@ -1,5 +1,5 @@
-import { getOrCreate } from '../dictionary/getOrCreate';
 import { pickDrinkFields, type Category, type Drink } from '../drink';
+import { getOrCreate } from '../getOrCreate';
 import { getMomentDate, type LocalDate } from '../localTime';
 import type { Moment } from '../moment';
 import { computeAffinities, type Affinities } from '../taste/computeAffinities';

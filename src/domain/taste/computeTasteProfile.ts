@@ -1,6 +1,6 @@
-import { getOrCreate } from '../dictionary/getOrCreate';
 import type { DescriptorKind } from '../dictionary/term';
 import { CATEGORIES, type Category } from '../drink';
+import { getOrCreate } from '../getOrCreate';
 import { selectDistinctFeatures } from './selectDistinctFeatures';
 import { getTagFeatures, type TagResolver } from './tagFeatures';
 import type { FeatureTotals, TasteStatistics } from './TasteStatistics';

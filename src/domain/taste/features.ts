@@ -1,8 +1,8 @@
 import { describeDrink } from '../dictionary/describeDrink';
 import { findTermsInStyle, findTermsInText } from '../dictionary/findTerms';
-import { getOrCreate } from '../dictionary/getOrCreate';
 import { isDescriptor, type DescriptorKind, type Term } from '../dictionary/term';
 import type { Category, Drink } from '../drink';
+import { getOrCreate } from '../getOrCreate';
 import { collapseWhitespace, normalizeText } from '../text';
 
 /** A grape, style or region: a dictionary term, or the text of a field that holds none. */
