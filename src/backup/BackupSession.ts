@@ -24,6 +24,7 @@ export class BackupSession {
   readonly directoryUri: string;
   private readonly abortController = new AbortController();
   private readonly tasks: Promise<unknown>[] = [];
+  private inputSourceUri: string | undefined;
 
   constructor(
     readonly journal: Journal,
@@ -45,11 +46,28 @@ export class BackupSession {
     return result;
   }
 
-  /** Cancels the running task, then deletes the staging directory. Never rejects. */
+  /**
+   * Takes ownership of the file to import, and returns its URI in the staging directory. There,
+   * the next launch finds it if the process ends before `close`. Later calls return the same file.
+   */
+  async acquireInputFile(sourceUri: string): Promise<string> {
+    const { fileSystem } = this.services;
+    const inputUri = `${this.directoryUri}/input`;
+    this.inputSourceUri = sourceUri;
+    if (!fileSystem.hasFile(inputUri)) await fileSystem.moveFile(sourceUri, inputUri);
+    return inputUri;
+  }
+
+  /** Cancels the running task, then deletes the session's files. Never rejects. */
   async close(): Promise<void> {
+    const { fileSystem } = this.services;
     this.abortController.abort();
     await Promise.allSettled(this.tasks);
-    // After a failure, `deleteStagingFiles` retries at the next launch.
-    await this.services.fileSystem.deleteDirectory(this.directoryUri).catch(() => undefined);
+    await Promise.allSettled([
+      // After a failure, `deleteStagingFiles` retries at the next launch.
+      fileSystem.deleteDirectory(this.directoryUri),
+      // The input is still there if moving it failed.
+      this.inputSourceUri && fileSystem.deleteFile(this.inputSourceUri),
+    ]);
   }
 }

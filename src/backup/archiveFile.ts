@@ -4,7 +4,6 @@ import type { ByteReader, ByteWriter } from '../services/fileSystem';
 import type { Services } from '../services/services';
 import { MANIFEST_ENTRY_NAME } from './archiveLayout';
 import { BackupError } from './BackupError';
-import { hasPrefix } from './bytes';
 import type { ChunkCipher, ChunkKind } from './ChunkCipher';
 import {
   createEncryptionHeader,
@@ -12,6 +11,7 @@ import {
   isEncryptionHeader,
   openEncryptionHeader,
 } from './encryptionHeader';
+import { hasPrefix } from './hasPrefix';
 
 /** The plaintext size of a full chunk. The last chunk is always shorter, and can be empty. */
 export const CHUNK_BYTE_COUNT = 1024 * 1024;

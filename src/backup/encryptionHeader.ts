@@ -2,8 +2,8 @@
 import type { Crypto } from '../services/crypto';
 import type { Random } from '../services/random';
 import { BackupError } from './BackupError';
-import { hasPrefix } from './bytes';
 import { ChunkCipher } from './ChunkCipher';
+import { hasPrefix } from './hasPrefix';
 
 const MAGIC_BYTES = new TextEncoder().encode('WJBACKUP');
 const ENCRYPTION_VERSION = 1;

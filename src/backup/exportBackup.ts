@@ -16,7 +16,8 @@ import { writeTar, type WriteEntry } from './writeTar';
 export interface ExportedBackup {
   /** Valid until the session closes. */
   uri: string;
-  fileName: string;
+  /** The file name without its extension. */
+  baseName: string;
   byteCount: number;
   createdAt: Timestamp;
   isEncrypted: boolean;
@@ -61,8 +62,8 @@ export function exportBackup(
     // Encryption already authenticates every byte, several times faster than SHA-256 would.
     const manifest = { createdAt, hasChecksums: !isEncrypted, photoIds, records };
 
-    const fileName = `Backup-${getToday(clock)}${BACKUP_FILE_EXTENSION}`;
-    const uri = `${session.directoryUri}/${fileName}`;
+    const baseName = `Journal-${getToday(clock)}`;
+    const uri = `${session.directoryUri}/${baseName}${BACKUP_FILE_EXTENSION}`;
     const file = await fileSystem.openWriter(uri);
     try {
       const output = await openArchiveOutput(services, file, password);
@@ -73,6 +74,6 @@ export function exportBackup(
       file.close();
     }
     const byteCount = fileSystem.getFileSize(uri);
-    return { uri, fileName, byteCount, createdAt, isEncrypted, missingPhotoCount };
+    return { uri, baseName, byteCount, createdAt, isEncrypted, missingPhotoCount };
   });
 }

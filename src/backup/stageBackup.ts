@@ -67,10 +67,7 @@ export function stageBackup(
 ): Promise<Manifest> {
   const { crypto, fileSystem } = session.services;
   return session.runTask(async () => {
-    const backupUri = `${session.directoryUri}/backup`;
-    if (!fileSystem.hasFile(backupUri)) await fileSystem.moveFile(sourceUri, backupUri);
-
-    const file = await fileSystem.openReader(backupUri);
+    const file = await fileSystem.openReader(await session.acquireInputFile(sourceUri));
     try {
       const tar = new TarReader(await openArchiveInput(crypto, file, password));
       return await readEntries(session, tar, onProgress).finally(() => tar.close());
