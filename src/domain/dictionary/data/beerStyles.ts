@@ -30,7 +30,7 @@ export const BEER_STYLES: StyleData = {
       ['Pale Ale | Pale | Pale Ales'],
       ['Blonde Ale | Blonde | Blond | Blond Ale | Bionda'],
       ['Golden Ale | Summer Ale'],
-      ['Amber Ale | Amber | Ambrée | Ambrata'],
+      ['Amber Ale | Amber | Ambrée | Ambrata | American Amber'],
       ['Red Ale | Rousse', 'darkBeer'],
       ['Brown Ale | Nut Brown | Bruin | Brune', 'darkBeer'],
       ['Dark Ale | Black Ale', 'darkBeer'],
@@ -102,7 +102,7 @@ export const BEER_STYLES: StyleData = {
     ],
     Lager: [
       ['Pilsner | Pils | Pilsener | Pilsen'],
-      ['Pale Lager | Euro Lager | Golden Lager | Premium Lager'],
+      ['Pale Lager | Euro Lager | Golden Lager | Premium Lager | Ležák'],
       ['Helles | Helles Lager | Munich Helles'],
       ['American Lager | Adjunct Lager'],
       ['Light Lager | Lite Lager'],
@@ -133,7 +133,9 @@ export const BEER_STYLES: StyleData = {
       ['Weizenbock'],
     ],
     Stout: [
-      ['Imperial Stout | Russian Imperial Stout | Double Stout | Imperial Russian Stout | RIS'],
+      [
+        'Imperial Stout | Russian Imperial Stout | Double Stout | Imperial Russian Stout | RIS | Imperial Milk Stout',
+      ],
       ['Dry Stout | Irish Stout | Irish Dry Stout'],
       ['Milk Stout | Sweet Stout | Cream Stout'],
       ['Oatmeal Stout'],

@@ -22,7 +22,7 @@ export const ITALIAN_REGIONS: RegionTable = {
     ['Tuscany | Toscana | Toscane | Toskana | Toscano'],
     ['Umbria'],
     ["Valle d'Aosta | Aosta Valley"],
-    ['Veneto | Venezie | Venetien'],
+    ['Veneto | Venezie | Venetien | Vénétie | Trevenezie'],
   ],
   Piedmont: [
     ['Barolo', 'Nebbiolo'],
@@ -43,6 +43,8 @@ export const ITALIAN_REGIONS: RegionTable = {
     ['Dogliani', 'Dolcetto'],
     ['Gavi | Gavi di Gavi', 'Cortese'],
     ['Colli Tortonesi'],
+    ['Alta Langa', 'Pinot Noir, Chardonnay', 'Sparkling'],
+    ['Colline Novaresi'],
   ],
   Tuscany: [
     ['Chianti', 'Sangiovese'],
@@ -54,6 +56,7 @@ export const ITALIAN_REGIONS: RegionTable = {
     ['Bolgheri', 'Cabernet Sauvignon, Merlot, Vermentino', 'Red'],
     ['Maremma'],
     ['San Gimignano', 'Vernaccia'],
+    ['Cortona'],
   ],
   Chianti: [
     ['Chianti Classico', 'Sangiovese'],
@@ -70,6 +73,7 @@ export const ITALIAN_REGIONS: RegionTable = {
     ['Prosecco', 'Glera', 'Sparkling'],
     ['Custoza'],
     ['Verona | Veronese'],
+    ['Treviso'],
   ],
   Valpolicella: [
     ['Amarone della Valpolicella | Amarone', 'Corvina'],
@@ -84,13 +88,18 @@ export const ITALIAN_REGIONS: RegionTable = {
     ['Valtellina', 'Nebbiolo'],
     ['Lugana', 'Verdicchio'],
     ['Oltrepò Pavese'],
+    ['Pavia | Provincia di Pavia'],
   ],
-  Trentino: [['Trento | Trentodoc', 'Chardonnay, Pinot Noir', 'Sparkling'], ['Dolomiti']],
+  Trentino: [
+    ['Trento | Trentodoc', 'Chardonnay, Pinot Noir', 'Sparkling'],
+    ['Dolomiti | Vigneti delle Dolomiti'],
+  ],
   Friuli: [['Collio'], ['Colli Orientali'], ['Carso'], ['Isonzo']],
   Abruzzo: [
     ["Montepulciano d'Abruzzo", 'Montepulciano'],
     ["Cerasuolo d'Abruzzo", 'Montepulciano', 'Rosé'],
     ["Trebbiano d'Abruzzo", 'Trebbiano'],
+    ['Terre di Chieti'],
   ],
   Marche: [
     ['Castelli di Jesi', 'Verdicchio'],
@@ -109,6 +118,7 @@ export const ITALIAN_REGIONS: RegionTable = {
     ['Ischia'],
     ['Sannio'],
     ['Vesuvio'],
+    ['Beneventano'],
   ],
   Basilicata: [['Aglianico del Vulture', 'Aglianico']],
   Calabria: [['Cirò', 'Gaglioppo, Greco', 'Red']],
@@ -127,4 +137,6 @@ export const ITALIAN_REGIONS: RegionTable = {
     ['Gallura', 'Vermentino'],
     ['Sulcis', 'Carignan'],
   ],
+  'Alto Adige': [['Valle Isarco | Eisacktal']],
+  'Emilia-Romagna': [['Rubicone']],
 };

@@ -88,7 +88,7 @@ export const SPIRIT_STYLES: StyleData = {
     'Eau de Vie': [
       ['Kirsch | Kirschwasser'],
       ['Poire Williams'],
-      ['Slivovitz'],
+      ['Slivovitz | Slivovice'],
       ['Pálinka'],
       ['Rakia | Rakija'],
     ],

@@ -3,11 +3,11 @@ import type { StyleData } from './tables';
 export const WINE_STYLES: StyleData = {
   generic: [
     [
-      'Red | Red Wine | Reds | Rouge | Rouges | Rosso | Rossi | Tinto | Tintos | Rotwein | Rotweine',
+      'Red | Red Wine | Reds | Rouge | Rouges | Rosso | Rossi | Tinto | Tintos | Rotwein | Rotweine | Rode Wijn | Rode Wijnen',
       'red',
     ],
     [
-      'White | White Wine | Whites | Blanc | Blancs | Bianco | Bianchi | Blanco | Blancos | Branco | Brancos | Weisswein | Weissweine',
+      'White | White Wine | Whites | Blanc | Blancs | Bianco | Bianchi | Blanco | Blancos | Branco | Brancos | Weisswein | Weissweine | Witte Wijn | Witte Wijnen',
       'white',
     ],
   ],
@@ -18,10 +18,13 @@ export const WINE_STYLES: StyleData = {
     ],
     ['Orange Wine | Skin Contact | Amber Wine | Vin Orange | Ramato', 'white'],
     [
-      'Sparkling | Sparkling Wine | Bubbles | Fizz | Brut | Spumante | Spumanti | Bollicine | Espumoso | Espumosos | Espumante | Mousseux | Bulles | Schaumwein',
+      'Sparkling | Sparkling Wine | Bubbles | Fizz | Brut | Spumante | Spumanti | Bollicine | Espumoso | Espumosos | Espumante | Mousseux | Bulles | Schaumwein | Bubbly | Effervescents | Espumantes | Mousserend | Schaumweine',
       'white',
     ],
-    ['Dessert | Dessert Wine | Sweet Wine | Moelleux | Vino Dulce', 'white'],
+    [
+      'Dessert | Dessert Wine | Sweet Wine | Moelleux | Vino Dulce | Dessert Wines | Sweet Wines',
+      'white',
+    ],
     ['Fortified | Fortified Wine | Vin Doux Naturel | Generosos', 'red'],
     ['Natural Wine | Vin Nature'],
     ['Sake', 'white'],
@@ -51,7 +54,7 @@ export const WINE_STYLES: StyleData = {
       ['Crémant'],
       ['Extra Brut'],
       ['Brut Nature | Zero Dosage | Pas Dosé'],
-      ['Pét-Nat | Pétillant Naturel | Petnat | Méthode Ancestrale | Col Fondo'],
+      ['Pét-Nat | Pétillant Naturel | Petnat | Méthode Ancestrale | Col Fondo | Méthode Ancestral'],
       ['Blanc de Blancs'],
       ['Blanc de Noirs'],
       ['Sekt'],
