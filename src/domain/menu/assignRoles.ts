@@ -2,7 +2,7 @@ import { computeShare, sliceWindow, splitWhere } from './arrays';
 import { getRowContext, isTitle, standsOut } from './openers';
 import type { OrderedRow } from './orderRows';
 import { hasPrice, isNearerNext } from './rowPatterns';
-import { haveSameTypography } from './typography';
+import { haveSameTypography, isMuchLarger } from './typography';
 
 export type OpenerRole = 'heading' | 'name';
 
@@ -21,9 +21,10 @@ const MAX_DETAIL_ROW_COUNT = 2;
 /** Counts the rows that would be drinks if the opener were a heading. */
 function countDrinks({ followers }: Section): number {
   const pricedCount = followers.filter(hasPrice).length;
-  if (pricedCount > 0) return pricedCount;
   const names = followers.filter((row) => !row.isProse);
   const datedCount = names.filter((row) => row.isDated).length;
+  // OCR may have missed all but one of the prices.
+  if (pricedCount > 0) return Math.max(pricedCount, datedCount - MAX_DETAIL_ROW_COUNT);
   const lookAlikes = names.filter((row) => names[0] && haveSameTypography(row, names[0]));
   const ownNameCount = lookAlikes.filter((row) => !row.isGeneric).length;
   if (datedCount > 0 && ownNameCount <= MAX_DETAIL_ROW_COUNT + datedCount) return datedCount;
@@ -52,13 +53,13 @@ function headsNextOpener(opener: OrderedRow, index: number, sections: Section[])
 
 function isHeading(section: Section, index: number, sections: Section[]): boolean {
   const { opener, followers } = section;
-  const [firstFollower, secondFollower] = followers;
+  const [firstFollower] = followers;
   if (opener.isDated) return false;
   if (!firstFollower) return opener.isGeneric || headsNextOpener(opener, index, sections);
+  const next = sections[index + 1]?.opener;
+  const isIntroduced = followers.every((row) => row.isProse && !hasPrice(row));
+  if (isIntroduced && next && isMuchLarger(opener, next)) return true;
   if (firstFollower.hasMarker || opener.isOffTopic) return true;
-  const hasPricedDescription = firstFollower.isProse && hasPrice(firstFollower);
-  if (hasPricedDescription && !hasPrice(secondFollower)) return false;
-  if (opener.isGeneric && hasSeveralDrinks(section)) return true;
   const peers = findPeers(opener, index, sections).filter((peer) => peer.followers.length > 0);
   return computeShare(peers, hasSeveralDrinks) >= MIN_HEADING_SHARE;
 }

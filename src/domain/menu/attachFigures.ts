@@ -25,6 +25,7 @@ interface Surroundings {
 /** In line heights. A price may be centered between a name and its description. */
 const MAX_PRICE_OFFSET = 0.9;
 const MAX_OFFSET_BELOW_TEXT = 2.5;
+const MAX_LEADING_GAP = 7;
 const MIN_NAME_TO_PRICE_WIDTH = 3;
 const MIN_BIN_COUNT = 2;
 const BIN_GAP_TOLERANCE = 1.5;
@@ -39,28 +40,34 @@ function findLeftText(figure: Fragment, texts: Fragment[]): Fragment | undefined
   return findMinimum(column, (text) => Math.abs(text.centerY - figure.centerY));
 }
 
-function findTextAbove(figure: Fragment, texts: Fragment[]): Fragment | undefined {
-  return texts.findLast(
-    (text) =>
-      text.centerY < figure.centerY &&
-      overlapsHorizontally(text, figure) &&
-      measureVerticalOffset(text, figure) <= MAX_OFFSET_BELOW_TEXT,
-  );
+/** Looks past a line with the strength, which a card has between its text and its price. */
+function findTextAbove(
+  figure: Fragment,
+  texts: Fragment[],
+  strengths: Fragment[],
+): Fragment | undefined {
+  const isAbove = (other: Fragment): boolean =>
+    other.centerY < figure.centerY &&
+    overlapsHorizontally(other, figure) &&
+    measureVerticalOffset(other, figure) <= MAX_OFFSET_BELOW_TEXT;
+  const strength = figure.price ? strengths.findLast(isAbove) : undefined;
+  return texts.findLast(isAbove) ?? (strength && findTextAbove(strength, texts, []));
 }
 
 function findSurroundings({ texts, figures }: PageFragments): Surroundings[] {
   const figureSet = new Set(figures);
+  const strengthSet = new Set(figures.filter(({ text }) => findStrength(text)));
   const fragments = [...texts, ...figures].sort(compareBoxes);
   return fragments.flatMap((figure, index) => {
     if (!figureSet.has(figure)) return [];
-    const nearbyTexts = findNeighbors(fragments, index).filter(
-      (fragment) => !figureSet.has(fragment),
-    );
+    const neighbors = findNeighbors(fragments, index);
+    const nearbyTexts = neighbors.filter((fragment) => !figureSet.has(fragment));
+    const nearbyStrengths = neighbors.filter((fragment) => strengthSet.has(fragment));
     return {
       figure,
       left: findLeftText(figure, nearbyTexts),
       right: findRightNeighbor(figure, nearbyTexts),
-      above: findTextAbove(figure, nearbyTexts),
+      above: findTextAbove(figure, nearbyTexts, nearbyStrengths),
     };
   });
 }
@@ -77,7 +84,10 @@ function measureMaxLeadingGap(surroundings: Surroundings[]): number {
 }
 
 /** A price belongs to the text on its left, unless it stands under a name in a later column. */
-function findOwner(figure: Fragment, left?: Fragment, above?: Fragment): Fragment | undefined {
+function findOwner({ figure, left, right, above }: Surroundings): Fragment | undefined {
+  // The first price of a list that prints prices before names stands under the list's heading.
+  if (!left && right && right.left - figure.right <= MAX_LEADING_GAP * figure.height)
+    return undefined;
   if (!left || !above) return left ?? above;
   const isColumnHeader = above.frame.width < MIN_NAME_TO_PRICE_WIDTH * figure.frame.width;
   const isUnderName =
@@ -119,10 +129,11 @@ export function attachFigures(fragments: PageFragments): Fragment[] {
   const getUpdated = (text: Fragment): Fragment => updatedTexts.get(text) ?? text;
 
   surroundings.sort((first, second) => first.figure.left - second.figure.left);
-  for (const { figure, left, right, above } of surroundings) {
+  for (const surrounding of surroundings) {
+    const { figure, right } = surrounding;
     const isBin =
       right && BIN_NUMBER.test(figure.text) && right.left - figure.right <= maxLeadingGap;
-    const owner = isBin ? undefined : findOwner(figure, left, above);
+    const owner = isBin ? undefined : findOwner(surrounding);
     if (owner) updatedTexts.set(owner, addTrailingFigure(getUpdated(owner), figure));
     else if (right) updatedTexts.set(right, addLeadingFigure(getUpdated(right), figure));
   }

@@ -1,5 +1,5 @@
 import { joinFrames } from '../recognizedPage';
-import { computeShare, sliceWindow, splitWhere } from './arrays';
+import { computeShare, holdsForMost, sliceWindow, splitWhere } from './arrays';
 import { measureVerticalOffset } from './box';
 import type { Cell } from './describeCells';
 import { chainBaselines } from './neighbors';
@@ -17,7 +17,7 @@ type ColumnKind = (typeof COLUMN_KINDS)[number];
 /** A cell, and the share of each kind of cell in its column. */
 interface ProfiledCell {
   cell: Cell;
-  shares: Record<ColumnKind | 'priced' | 'level', number>;
+  shares: Record<ColumnKind | 'priced' | 'level' | 'branded', number>;
 }
 
 interface CellRelations {
@@ -36,6 +36,8 @@ const MIN_PRICED_TABLE_SHARE = 0.25;
 /** In line heights. */
 const MAX_LEVEL_OFFSET = 0.3;
 const MIN_LEVEL_SHARE = 0.45;
+/** Two columns that each have this share of brands are two lists of drinks. */
+const MIN_BRAND_SHARE = 0.45;
 const MIN_TABLE_ROW_COUNT = 2;
 const MAX_TABLE_COLUMN_COUNT = 8;
 
@@ -71,6 +73,7 @@ function profileChain(
     const shares = {
       priced: computeShare(column, (other) => other.price !== undefined),
       level: computeShare(column, (other) => levelCells.has(other)),
+      branded: computeShare(column, (other) => other.hasBrand),
       generic: computeShare(tableColumn, (other) => other.isGeneric),
       dated: computeShare(tableColumn, (other) => other.isDated),
       note: computeShare(tableColumn, (other) => notes.has(other)),
@@ -79,10 +82,11 @@ function profileChain(
   });
 }
 
-/** Splits `chain` after each column that has prices, and where two columns are out of step. */
+/** Splits `chain` after a priced column, and between columns that are out of step or list brands. */
 function splitBetweenLists(chain: ProfiledCell[]): ProfiledCell[][] {
   return splitWhere(chain, ({ cell, shares }, next, index) => {
     if (next.shares.level < MIN_LEVEL_SHARE) return true;
+    if (Math.min(shares.branded, next.shares.branded) >= MIN_BRAND_SHARE) return true;
     const laterShares = chain
       .slice(index, index + MAX_TABLE_COLUMN_COUNT)
       .map((later) => later.shares.priced);
@@ -120,15 +124,15 @@ function joinCells(cells: Cell[]): Row {
     frame: joinFrames(joined.frame, cell.frame),
     price: cell.price,
     hasTerm: joined.hasTerm || cell.hasTerm,
+    hasDrinkTerm: joined.hasDrinkTerm || cell.hasDrinkTerm,
     hasStrength: joined.hasStrength || cell.hasStrength,
     isDated: joined.isDated || cell.isDated,
     isGeneric: joined.isGeneric && cell.isGeneric,
   }));
-  return {
-    ...row,
-    cells,
-    isSectionTitle: row.isGeneric && cells.some((cell) => cell.isSectionTitle),
-  };
+  const isHeader = row.isGeneric
+    ? cells.some((cell) => cell.isSectionTitle)
+    : !row.price && !row.isDated && holdsForMost(cells, (cell) => cell.isSectionTitle);
+  return { ...row, cells, isSectionTitle: isHeader };
 }
 
 /**

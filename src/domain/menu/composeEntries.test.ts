@@ -18,7 +18,7 @@ test('a first line that only names a grape takes its producer from the second', 
     buildSmallRow('Kestrel'),
   ]);
 
-  expect(parseTexts(lines)).toEqual(['Merlot Stone Hill', 'Riesling Kestrel']);
+  expect(parseTexts(lines)).toEqual(['Merlot, Stone Hill', 'Riesling, Kestrel']);
 });
 
 test('a vintage on the second line joins the name', () => {
@@ -98,4 +98,34 @@ test('a beer and its brewery stay one entry, though both are brands', () => {
 
 test('dietary marks are not part of a name', () => {
   expect(parseTexts(buildColumn(['Stone Hill Merlot (VG)\t12']))).toEqual(['Stone Hill Merlot']);
+});
+
+test('a producer on the first line takes the wine from the second', () => {
+  const lines = buildColumn(['Stone Hill\t48', buildSmallRow('Founders Block Merlot')]);
+
+  expect(parseTexts(lines)).toEqual(['Stone Hill Founders Block Merlot']);
+});
+
+test('brands that only space sets apart from priced rows are producers', () => {
+  const lines = buildColumn(
+    ['Glenlivet', 'Bowmore'].flatMap((text) => [
+      { text, spaceAbove: 20 },
+      { text: 'Small Cask\t12', spaceAbove: 15 },
+      ...['Darkest\t14', 'Mariner\t16', 'Tempest\t18'],
+    ]),
+  );
+
+  expect(parseTexts(lines).slice(3, 5)).toEqual(['Glenlivet Tempest', 'Bowmore Small Cask']);
+});
+
+test('a strength in degrees moves to the detail', () => {
+  expect(parseTextsAndDetails(buildColumn(['Marée Basse 6,5°\t4,50']))).toEqual([
+    ['Marée Basse', '6,5°'],
+  ]);
+});
+
+test('a title may have adjectives', () => {
+  const lines = buildColumn(['Bold Reds', 'Stone Hill', 'Red Gate']);
+
+  expect(parseTexts(lines)).toEqual(['Stone Hill', 'Red Gate']);
 });

@@ -8,7 +8,7 @@ import { joinDetail, type MenuEntry, type ParsedMenuPage } from './menuEntry';
 import { scopeHeadings, type Headings } from './scopeHeadings';
 import { selectDrinks } from './selectDrinks';
 import { splitBrandLists } from './splitBrandLists';
-import { haveSameTypography, isLarger } from './typography';
+import { haveSameTypography, isLarger, isMuchLarger } from './typography';
 import { endsInConnective } from './wording';
 
 /** A producer and a name. Further cells of a table are context. */
@@ -22,12 +22,21 @@ const BLEND = /%[^%]*%/;
 const DIETARY_MARK = / \((?:v|ve|vg|gf)\)/gi;
 const TRAILING_SEPARATOR = /[\s,;:(|•·©~–—-]{1,6}$/;
 
+function isOrigin({ isGeneric, hasTerm, hasGrape, hasStyle }: Row): boolean {
+  return isGeneric && hasTerm && !hasGrape && !hasStyle;
+}
+
 /** Returns the rows of `block` that spell the drink's name, in order. */
 function selectNameRows(block: Block, leadsWithTypes: boolean): Row[] {
   const [firstRow, secondRow, thirdRow] = block.rows;
-  if (!secondRow || secondRow.isProse || BLEND.test(secondRow.text)) return [firstRow];
+  if (!secondRow || firstRow.description || secondRow.isProse || BLEND.test(secondRow.text))
+    return [firstRow];
+  const followsProducer =
+    (isMuchLarger(secondRow, firstRow) && !firstRow.isDated) ||
+    (!firstRow.hasTerm && secondRow.hasGrape && !secondRow.isGeneric);
+  if (followsProducer) return [firstRow, secondRow];
   const completesName =
-    secondRow.price !== undefined ||
+    (secondRow.price !== undefined && !isOrigin(secondRow)) ||
     (thirdRow !== undefined && isLarger(secondRow, thirdRow)) ||
     (secondRow.isGeneric && secondRow.hasGrape && !firstRow.hasTerm);
   const isWrapped =
@@ -74,10 +83,25 @@ function listContext(cells: Cell[], nameCells: Set<Cell>): (string | undefined)[
   ]);
 }
 
+/** A comma separates parts that are set differently: "PINOT NOIR, Stone Hill". */
+function joinNameCells(cells: Cell[]): string {
+  return cells
+    .map((cell, index) => {
+      const next = cells[index + 1];
+      if (!next || endsInConnective(cell.text)) return cell.text;
+      const isSetApart =
+        cell.isUppercase !== next.isUppercase ||
+        (cell.isGeneric && !next.isGeneric) ||
+        (next.text.includes(',') && cell.hasGrape);
+      return isSetApart ? `${cell.text.replace(TRAILING_SEPARATOR, '')},` : cell.text;
+    })
+    .join(' ');
+}
+
 function composeEntry(block: Block, headings: Headings, nameCells: Set<Cell>): MenuEntry {
   const cells = block.rows.flatMap((row) => row.cells);
-  const nameParts = cells.filter((cell) => nameCells.has(cell)).map((cell) => cell.text);
-  const { name, remainder } = splitAtStrength(nameParts.join(' ').replace(DIETARY_MARK, ''));
+  const nameText = joinNameCells(cells.filter((cell) => nameCells.has(cell)));
+  const { name, remainder } = splitAtStrength(nameText.replace(DIETARY_MARK, ''));
   const vintage = findVintage(name) ? undefined : findBlockVintage(cells);
   return {
     text: [headings.producer, name, vintage].filter(Boolean).join(' '),

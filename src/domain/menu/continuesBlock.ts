@@ -1,6 +1,6 @@
 import { holdsForMost } from './arrays';
 import type { OpenerRole } from './assignRoles';
-import { getLastRow, type Block } from './block';
+import { getLastRow, MAX_BLOCK_ROW_COUNT, type Block } from './block';
 import { overlapsHorizontally } from './box';
 import type { OrderedRow } from './orderRows';
 import { hasPrice, isNearerPrevious, isWiderPitch, recursEveryFewRows } from './rowPatterns';
@@ -17,12 +17,6 @@ interface Candidate {
 
 /** In line heights. */
 const MAX_CONTINUATION_PITCH = 2.6;
-const MAX_BLOCK_ROW_COUNT = 12;
-/** By how much a name is taller than small print whose letters are as wide as its own. */
-const MIN_SMALL_PRINT_RATIO = 1.3;
-/** A row that wraps has this many characters, and this share of those of the longest priced row. */
-const MIN_WRAPPED_LENGTH = 45;
-const MIN_WRAPPED_SHARE = 0.85;
 
 function isDirectlyBelow({ row, block }: Candidate): boolean {
   const lineHeight = Math.max(row.height, getLastRow(block).height);
@@ -37,9 +31,12 @@ function isTightlySpaced({ row, block }: Candidate): boolean {
   return isWiderPitch(Math.min(block.rows[0].pitchAbove, row.pitchBelow), row.pitchAbove);
 }
 
-/** True unless the space above the row is wider than that between the block's first two rows. */
+/** True unless the space above the row is wider than that between the block's last two rows. */
 function keepsLineSpacing({ row, block }: Candidate): boolean {
-  return !isWiderPitch(row.pitchAbove, block.rows[1]?.pitchAbove ?? Infinity);
+  return !isWiderPitch(
+    row.pitchAbove,
+    block.rows.length > 1 ? getLastRow(block).pitchAbove : Infinity,
+  );
 }
 
 /** True if the block has a bin number or bullet, on a page where those start multi-row entries. */
@@ -49,29 +46,15 @@ function isInMarkedEntry({ block, nearbyRows }: Candidate): boolean {
   return holdsForMost(successors, (other) => !other.hasMarker);
 }
 
-/** True if the block's last row fills the column and the row does not. */
-function isWrappedText({ row, block, nearbyRows }: Candidate): boolean {
-  const maxLength = Math.max(...nearbyRows.filter(hasPrice).map(({ text }) => text.length));
-  const fullLength = Math.max(MIN_WRAPPED_LENGTH, MIN_WRAPPED_SHARE * maxLength);
-  return getLastRow(block).text.length >= fullLength && row.text.length < fullLength;
-}
-
 /** True if the row states a vintage or a strength the way the block already does. */
 function repeatsDate({ row, block }: Candidate): boolean {
-  // Under a price, a second vintage is more often a note than a drink that lost its price.
-  const startsDrink = hasPrice(block) ? row.hasStrength : row.isDated;
+  // Close under a price, a second vintage is more often a note than a drink that lost its price.
+  const startsDrink = hasPrice(block) && isNearerPrevious(row) ? row.hasStrength : row.isDated;
   return (
     startsDrink &&
     !row.isGeneric &&
     block.rows.some((other) => other.isDated && haveSameTypography(other, row))
   );
-}
-
-/** True if the row returns to the type of the block's name after smaller or lowercase rows. */
-function resumesNameType({ row, block }: Candidate): boolean {
-  const lastRow = getLastRow(block);
-  const resumesCapitals = block.rows[0].isUppercase && row.isUppercase && !lastRow.isUppercase;
-  return resumesCapitals || isLarger(row, lastRow);
 }
 
 /** A row that leads the rows below it may still be a wrapped name, or a line inside a long entry. */
@@ -87,13 +70,13 @@ function continuesAsOpener(candidate: Candidate): boolean {
 /** A priced row continues a name that is still waiting for its price. */
 function continuesWithPrice(candidate: Candidate): boolean {
   const { row, block, nearbyRows } = candidate;
-  const [firstRow, secondRow] = block.rows;
+  const [firstRow] = block.rows;
   if (firstRow.isProse) return false;
   if (hasPrice(block)) return row.isProse && isTightlySpaced(candidate);
   if (block.role === 'name' || row.isProse || isInMarkedEntry(candidate)) return true;
-  if (secondRow) return isMoreProminent(firstRow, row);
+  if (row.hasStrength === firstRow.hasStrength && repeatsDate(candidate)) return false;
   return (
-    endsInConnective(firstRow.text) ||
+    endsInConnective(getLastRow(block).text) ||
     isWiderPitch(firstRow.pitchAbove, row.pitchAbove) ||
     recursEveryFewRows(nearbyRows, hasPrice)
   );
@@ -110,14 +93,12 @@ function continuesAfterProse({ row, block }: Candidate): boolean {
 function continuesAfterPrice(candidate: Candidate): boolean {
   const { row, block, nearbyRows } = candidate;
   const [firstRow] = block.rows;
-  if (row.isGeneric && hasPrice(firstRow)) return true;
-  if (resumesNameType(candidate)) return false;
+  if (!row.isGeneric && isLarger(row, getLastRow(block))) return false;
   return (
     row.isGeneric ||
+    block.rows.every((other) => other.isGeneric) ||
     isMoreProminent(firstRow, row) ||
-    firstRow.height > MIN_SMALL_PRINT_RATIO * row.height ||
     isNearerPrevious(row) ||
-    isWrappedText(candidate) ||
     (hasPrice(firstRow) && recursEveryFewRows(nearbyRows, hasPrice))
   );
 }
@@ -130,6 +111,7 @@ function continuesWithoutPrice(candidate: Candidate): boolean {
   if (getLastRow(block).isProse) return continuesAfterProse(candidate);
   if (isInMarkedEntry(candidate) || isLarger(block.rows[0], row)) return true;
   if (hasPrice(block)) return continuesAfterPrice(candidate);
+  if (endsInConnective(getLastRow(block).text)) return true;
   if (block.role === 'name') return keepsLineSpacing(candidate);
   return row.hasStrength && recursEveryFewRows(nearbyRows, (other) => other.hasStrength);
 }
@@ -138,7 +120,9 @@ function continuesWithoutPrice(candidate: Candidate): boolean {
 export function continuesBlock(candidate: Candidate): boolean {
   const { row, role, block } = candidate;
   if (role === 'heading' || block.role === 'heading') return false;
-  if (block.rows.length === MAX_BLOCK_ROW_COUNT || !isDirectlyBelow(candidate)) return false;
+  if (block.rows.length === MAX_BLOCK_ROW_COUNT) return false;
+  if (row.isField && !hasPrice(row) && !block.rows[0].isField) return true;
+  if (!isDirectlyBelow(candidate)) return false;
   if (row.hasMarker && !row.isProse) return false;
   if (role === 'name') return continuesAsOpener(candidate);
   return hasPrice(row) ? continuesWithPrice(candidate) : continuesWithoutPrice(candidate);

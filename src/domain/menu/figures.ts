@@ -1,10 +1,11 @@
 /** Recognizers for the numbers on a menu that are not prices: vintages, strengths and servings. */
 
-const VINTAGE = /(?:^|[\s(,])((?:19|20)\d\d|['’‘]\d\d|N\.?V\.?)(?=$|[\s),])/;
+/** German lists write "2022er". */
+const VINTAGE = /(?:^|[\s(,])((?:19|20)\d\d|['’‘]\d\d|N\.?V\.?)(?=$|[\s),]|er\b)/;
 const STRENGTH_FORMS = [
   /\b(?:abv|ibu|alc)[.:]? ?\d{1,3}(?:[.,]\d\d?)? ?%?/, // ABV: 5.2%
-  /<?\b[1-6]?\d(?:[.,]\d\d?)? ?%(?: ?(?:abv|vol|alc)\b)?/, // 5.2%
-  /\b\d[\w.,]{0,4} ?(?:abv|ibus?)\b/, // 5.2 ABV, also with a misread digit
+  /<?\b[1-6]?\d(?:[.,]\d\d?)? ?[%°](?: ?(?:abv|vol|alc)\b)?/, // 5.2%, 5,2°
+  /\b\d[\w.,]{0,4} ?(?:ab[uvwy]|ibus?)\b/, // 5.2 ABV, also misread
   /\(\d\d?[.,]\d\)/, // (5.2)
 ];
 const STRENGTH = new RegExp(STRENGTH_FORMS.map((form) => form.source).join('|'), 'i');
@@ -12,7 +13,7 @@ const STRENGTH = new RegExp(STRENGTH_FORMS.map((form) => form.source).join('|'),
 const VOLUME = /^\d{1,4}(?:[.,]\d{1,3})?(?:[mcd][li!]|m1|[o0]z|l|ltr?)$/i;
 const UNIT = /^(?:[mc]l|oz)$/i;
 const SERVING_NAME =
-  /^(?:glass|gls?|bottle|btl?|carafe|pint|pitcher|jug|half|mag|verre|bouteille|copa|botella|calice|bicchiere|bottiglia|glas|flasche|fles)$/i;
+  /^(?:glass|gls?|bottle|btl?|carafe|pint|pitcher|jug|schooner|growler|crowler|half|mag|verre|pichet|bouteille|copa|botella|jarra|copo|garrafa|quartino|calice|bicchiere|bottiglia|glas|flasche|fles)$/i;
 const BRACKET = /^\(|[).:,]{1,2}$/g;
 
 export function findVintage(text: string): string | undefined {

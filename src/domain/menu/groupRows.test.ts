@@ -186,3 +186,47 @@ test('capitals on every second line group evenly spaced lines in pairs', () => {
 
   expect(parseTexts(lines)).toEqual(['NIGHT SHIFT', 'LOW TIDE', 'GREEN ROOM']);
 });
+
+test('a capitalized list of flavors is not a drink', () => {
+  const lines = buildColumn(['Stone Hill', 'Plum, Cedar, Violet', 'Kestrel', 'Lime, Peach, Honey']);
+
+  expect(parseTexts(lines)).toEqual(['Stone Hill', 'Kestrel']);
+});
+
+test('a labelled field belongs to the drink above it, also after a line of figures', () => {
+  const lines = buildColumn(
+    ['Night Shift', 'Low Tide'].flatMap((name) => [
+      buildHeadingRow(name),
+      'Style: Pale Ale',
+      'ABV: 5.2%',
+      'Hops: Citra',
+    ]),
+  );
+
+  expect(parseTexts(lines)).toEqual(['Night Shift', 'Low Tide']);
+});
+
+test('a wine with a vintage and no price is not the second line of the wine above', () => {
+  const lines = buildColumn([
+    'Stone Hill 2019\t48',
+    'Kestrel 2021',
+    'Red Gate 2020\t34',
+    'Old Quay 2018',
+    'Foxglove 2022\t40',
+  ]);
+
+  expect(parseTexts(lines)).toHaveLength(5);
+});
+
+test('a heading with an introduction is not the name of a drink', () => {
+  const lines = buildColumn([
+    buildHeadingRow('Islay'),
+    'These whiskies are smoky and full of salt.',
+    buildSpacedRow('Glen Arran'),
+    'Sweet smoke with a long and oily finish.',
+    buildSpacedRow('Port Askaig'),
+    'Lemon peel and ash, with plenty of pepper.',
+  ]);
+
+  expect(parseTexts(lines)).toEqual(['Glen Arran', 'Port Askaig']);
+});

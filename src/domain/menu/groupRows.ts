@@ -1,7 +1,9 @@
 import { assignRoles, type OpenerRole } from './assignRoles';
-import type { Block } from './block';
+import type { Block, LabelledRow } from './block';
 import { continuesBlock } from './continuesBlock';
 import type { OrderedRow } from './orderRows';
+import { relabelOutliers } from './relabelOutliers';
+import { relabelParagraphs } from './relabelParagraphs';
 import {
   findNearbyRows,
   hasPrice,
@@ -38,20 +40,37 @@ function ignoreHeadingPitches(rows: OrderedRow[], roles: (OpenerRole | undefined
   }));
 }
 
+function appendRow(blocks: Block[], row: LabelledRow): void {
+  const block = blocks.at(-1);
+  if (block && row.label === 'continuation') {
+    block.rows.push(row);
+    block.price ??= row.price;
+  } else {
+    const role = row.label === 'heading' ? 'heading' : row.role && 'name';
+    blocks.push({ rows: [row], role, price: row.price });
+  }
+}
+
+/** Labels each of `rows` by its role and by the block above it. */
+function labelRows(rows: OrderedRow[]): LabelledRow[] {
+  const roles = assignRoles(rows);
+  const blocks: Block[] = [];
+  return ignoreHeadingPitches(rows, roles).map((row, index) => {
+    const block = blocks.at(-1);
+    const role = roles[index];
+    const isContinuation =
+      block && continuesBlock({ row, role, block, nearbyRows: findNearbyRows(rows, index) });
+    const startLabel = role === 'heading' ? 'heading' : 'start';
+    const label = isContinuation ? 'continuation' : startLabel;
+    appendRow(blocks, { ...row, role, label });
+    return { ...row, ...rows[index], role, label };
+  });
+}
+
 /** Groups `rows` so that each drink's wrapped name, second line and description are one block. */
 export function groupRows(rows: OrderedRow[]): Block[] {
   if (isPlainList(rows)) return rows.map((row) => ({ rows: [row] }));
-  const roles = assignRoles(rows);
   const blocks: Block[] = [];
-  for (const [index, row] of ignoreHeadingPitches(rows, roles).entries()) {
-    const block = blocks.at(-1);
-    const role = roles[index];
-    if (block && continuesBlock({ row, role, block, nearbyRows: findNearbyRows(rows, index) })) {
-      block.rows.push(row);
-      block.price ??= row.price;
-    } else {
-      blocks.push({ rows: [row], role, price: row.price });
-    }
-  }
+  for (const row of relabelParagraphs(relabelOutliers(labelRows(rows)))) appendRow(blocks, row);
   return blocks;
 }

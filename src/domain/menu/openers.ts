@@ -53,7 +53,8 @@ function isSecondLine({ previous, row }: RowContext): boolean {
 /** True if the row's words make it a heading: "On Tap", "Cans $4", "Rioja" above priced names. */
 export function isTitle(context: RowContext): boolean {
   const { row, next, afterNext } = context;
-  if (row.hasMarker || row.isProse || row.isDated || isSecondLine(context)) return false;
+  if (row.hasMarker || row.isProse || row.isDated || row.isField || isSecondLine(context))
+    return false;
   if (hasPrice(row)) return row.isSectionTitle && isUnpricedName(next) && isUnpricedName(afterNext);
   if (row.isSectionTitle) return true;
   if (row.text.endsWith(':')) return hasPrice(next) || next?.isProse === true;
@@ -64,7 +65,9 @@ export function isTitle(context: RowContext): boolean {
 function resemblesPricedRows({ previous, row, nearbyRows }: RowContext): boolean {
   const pricedRows = nearbyRows.filter((other) => hasPrice(other) && !other.isProse);
   const usualPitch = computeMedian(pricedRows.map((other) => other.pitchAbove)) ?? 0;
-  const isSpacedAlike = previous ? !isWiderPitch(row.pitchAbove, usualPitch) : row.hasTerm;
+  const isSpacedAlike = previous
+    ? !isWiderPitch(row.pitchAbove, usualPitch)
+    : row.hasTerm && !isWiderPitch(row.pitchBelow, usualPitch);
   const isLookAlike = (other: OrderedRow): boolean =>
     haveSameTypography(row, other) && areAligned(row, other) && (other.isGeneric || !row.isGeneric);
   return isSpacedAlike && holdsForMost(pricedRows, isLookAlike);
@@ -95,6 +98,16 @@ function startsSpacedGroup({ row, laterRows }: RowContext): boolean {
   );
 }
 
+/** True if priced rows follow, and the space above the row is wider than theirs. */
+function interruptsPricedList({ previous, row, next, afterNext }: RowContext): boolean {
+  if (!next || !hasPrice(next)) return false;
+  const pricedNeighbors = [previous, afterNext].filter(hasPrice);
+  return (
+    !isNearerPrevious(row) &&
+    pricedNeighbors.some((other) => other && isWiderPitch(row.pitchAbove, other.pitchAbove))
+  );
+}
+
 /** True if the row's type or spacing makes it an opener, whatever its words. */
 export function standsOut(context: RowContext): boolean {
   const { previous, row, next } = context;
@@ -105,7 +118,7 @@ export function standsOut(context: RowContext): boolean {
   // The space under a heading is wide whatever follows, so there the rows below must decide.
   const leadsNext = hasPrice(next) || outranksNext(context) || startsSpacedGroup(context);
   if (!previous || previous.isSectionTitle) return leadsNext;
-  if (isLarger(row, next) && isLarger(row, previous)) return true;
+  if (interruptsPricedList(context)) return true;
   if (isMoreProminent(previous, row)) return leadsNext && isNearerNext(row);
   if (isNearerNext(row)) return true;
 

@@ -56,11 +56,41 @@ test('lines that are only a number or shorter than three letters are dropped', (
 });
 
 test('a short or numeric line is kept if it is the name of a known drink', () => {
-  const page = buildPage(buildColumn(['1664\t6', '6X $5', 'Low Tide\t7']));
+  const page = buildPage(buildColumn(['805\t6', '4B $5', 'Low Tide\t7']));
 
-  const { entries } = parseMenuPage(page, (text) => ['1664', '6X'].includes(text));
+  const { entries } = parseMenuPage(page, (text) => ['805', '4B'].includes(text));
 
-  expect(entries.map(({ text }) => text)).toEqual(['1664', '6X', 'Low Tide']);
+  expect(entries.map(({ text }) => text)).toEqual(['805', '4B', 'Low Tide']);
+});
+
+test('a brand with fewer than three letters is kept', () => {
+  expect(parseTexts(buildColumn(['J&B\t7', 'Glen Arran\t9']))).toEqual(['J&B', 'Glen Arran']);
+});
+
+test('a price may have a thousands separator', () => {
+  expect(parseTextsAndPrices(buildColumn(['Stone Hill\t1,450']))).toEqual([
+    ['Stone Hill', '1,450'],
+  ]);
+});
+
+test('a price before the first name does not belong to the heading above it', () => {
+  const lines = buildColumn(['Wines by the Glass', '$12\tStone Hill', '$11\tKestrel'], {
+    tabStops: [200],
+  });
+
+  expect(parseTextsAndPrices(lines)).toEqual([
+    ['Stone Hill', '$12'],
+    ['Kestrel', '$11'],
+  ]);
+});
+
+test('an unpriced list of brands beside a priced one is not a table', () => {
+  const lines = [
+    ...buildColumn(['Guinness', 'Peroni', 'Duvel']),
+    ...buildColumn(['Corona $5', 'Orval $8', 'Asahi $6'], { x: 600 }),
+  ];
+
+  expect(parseTexts(lines)).toHaveLength(6);
 });
 
 test('a line that OCR broke in two is rejoined', () => {

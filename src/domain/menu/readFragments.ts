@@ -1,3 +1,4 @@
+import { findTermsInText } from '../dictionary/findTerms';
 import { joinFrames } from '../recognizedPage';
 import { areAligned, measureVerticalOffset } from './box';
 import { isServing } from './figures';
@@ -42,6 +43,10 @@ function countLetters(text: string): number {
   return words.join('').match(LETTER)?.length ?? 0;
 }
 
+function isBrandName(text: string): boolean {
+  return findTermsInText(text).some(({ kind }) => kind === 'brand');
+}
+
 /**
  * True if OCR broke one printed line into `left` and `right`: the gap is a space between words, or
  * a neighboring line of the same column runs across it.
@@ -82,7 +87,10 @@ export function readFragments(
     if (line.height < minHeight) continue;
     const { text, price } = splitPrice(line.text.replace(BULLET, ''));
     const fragment = { ...line, text, price };
-    if (countLetters(text) >= MIN_LETTER_COUNT || (text !== '' && isKnownDrinkName(text))) {
+    if (
+      countLetters(text) >= MIN_LETTER_COUNT ||
+      (text !== '' && (isBrandName(text) || isKnownDrinkName(text)))
+    ) {
       texts.push({ ...fragment, hasMarker: BULLET.test(line.text) });
     } else if (/\d|\bN\.?V\b/.test(line.text)) {
       figures.push(fragment);

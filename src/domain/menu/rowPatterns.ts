@@ -3,7 +3,7 @@ import type { OrderedRow } from './orderRows';
 
 const ROW_WINDOW_RADIUS = 12;
 /** Smaller differences between two pitches are within the error of OCR frames. */
-const MIN_PITCH_RATIO = 1.25;
+export const MIN_PITCH_RATIO = 1.25;
 const MIN_RECURRENCE_COUNT = 3;
 const MAX_RECURRENCE_PERIOD = 4;
 const MIN_SEPARATED_SHARE = 0.75;
@@ -26,7 +26,7 @@ export function hasPrice(item: { price?: string } | undefined): boolean {
 }
 
 /** Returns `rows[index]` and the rows around it in reading order. */
-export function findNearbyRows(rows: OrderedRow[], index: number): OrderedRow[] {
+export function findNearbyRows<T extends OrderedRow>(rows: T[], index: number): T[] {
   return sliceWindow(rows, index, ROW_WINDOW_RADIUS);
 }
 

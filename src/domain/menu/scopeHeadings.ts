@@ -16,6 +16,7 @@ const MAX_HEADING_DEPTH = 4;
 /** Themes such as "Crisp and Bright" are few and have many drinks each; producers are the reverse. */
 const MIN_PRODUCER_COUNT = 4;
 const MAX_DRINKS_PER_PRODUCER = 3;
+const MIN_BRAND_COUNT = 2;
 
 /** The header row of a table says nothing of its drinks, except in a cell like "Red Wines". */
 function selectTitleCells({ cells, isSectionTitle }: Row): Cell[] {
@@ -36,17 +37,25 @@ function openHeading(heading: Row, openHeadings: Row[], followsHeading: boolean)
   return [heading, ...outerHeadings].slice(0, MAX_HEADING_DEPTH);
 }
 
+function hasProducerHeadings(blocks: Block[], drinks: Set<Block>): boolean {
+  const headings = blocks.filter((block, index) => {
+    const next = blocks[index + 1];
+    return block.role === 'heading' && !block.rows[0].isGeneric && next && drinks.has(next);
+  });
+  const brandCount = headings.filter(({ rows }) => rows[0].hasBrand && !rows[0].hasStyle).length;
+  return (
+    brandCount >= Math.max(MIN_BRAND_COUNT, headings.length / 2) ||
+    (headings.length >= MIN_PRODUCER_COUNT &&
+      drinks.size <= MAX_DRINKS_PER_PRODUCER * headings.length)
+  );
+}
+
 /** Pairs each of `drinks` with the headings above it in `blocks`. */
 export function scopeHeadings(
   blocks: Block[],
   drinks: Set<Block>,
 ): { block: Block; headings: Headings }[] {
-  const producerCount = blocks.filter((block, index) => {
-    const next = blocks[index + 1];
-    return block.role === 'heading' && !block.rows[0].isGeneric && next && drinks.has(next);
-  }).length;
-  const isGroupedByProducer =
-    producerCount >= MIN_PRODUCER_COUNT && drinks.size <= MAX_DRINKS_PER_PRODUCER * producerCount;
+  const isGroupedByProducer = hasProducerHeadings(blocks, drinks);
 
   let openHeadings: Row[] = [];
   return blocks.flatMap((block, index) => {

@@ -39,3 +39,32 @@ test('a footer is not a drink, even with a price', () => {
 
   expect(parseTexts(lines)).toEqual(['Stone Hill Merlot', 'Kestrel Riesling']);
 });
+
+test('soft drinks are left out under a heading that does not say what they are', () => {
+  const lines = buildColumn([
+    buildHeadingRow('On Tap'),
+    'Low Tide\t6',
+    'Night Shift\t7',
+    buildHeadingRow('For the Driver'),
+    'Orange Juice\t4',
+    'Elderflower Pressé\t4',
+    'Diet Coke\t3',
+  ]);
+
+  expect(parseTexts(lines)).toEqual(['Low Tide', 'Night Shift']);
+});
+
+test('one beer named after a soft drink is kept', () => {
+  const lines = buildColumn(['Low Tide\t6', 'Jungle Juice\t7']);
+
+  expect(parseTexts(lines)).toEqual(['Low Tide', 'Jungle Juice']);
+});
+
+test.each(['Corkage\t25', 'Coperto\t3', 'Mon-Fri 4-6pm', 'oldquay.com', 'Page 3'])(
+  'the notice "%s" is not a drink',
+  (notice) => {
+    const lines = buildColumn([notice, 'Low Tide\t6', 'Night Shift\t7']);
+
+    expect(parseTexts(lines)).toEqual(['Low Tide', 'Night Shift']);
+  },
+);

@@ -1,6 +1,7 @@
-import { holdsForMost, sliceWindow, splitWhere } from './arrays';
+import { holdsForMost, sliceWindow } from './arrays';
 import { areAligned } from './box';
 import type { Block } from './block';
+import { dropOffTopicBlocks } from './dropOffTopicBlocks';
 import { hasPrice } from './rowPatterns';
 import { haveSameSize, haveSameTypography } from './typography';
 
@@ -48,19 +49,10 @@ function isDrink(block: Block, index: number, candidates: Block[]): boolean {
     : fitsUnpricedBlocks(block, others);
 }
 
-/** Under "Coffee" or "Snacks", keeps only certain drinks, in case the next heading was missed. */
-function dropOffTopicBlocks(section: Block[]): Block[] {
-  const [heading] = section;
-  if (heading?.role !== 'heading' || !heading.rows[0].isOffTopic) return section;
-  return section.filter(({ rows }) =>
-    rows.some((row) => !row.isProse && (row.hasGrape || row.hasBrand || row.isDated)),
-  );
-}
-
 /** Returns the blocks that have a price or look like the drinks around them. */
 export function selectDrinks(blocks: Block[]): Block[] {
-  return splitWhere(blocks, (_previous, block) => block.role === 'heading')
-    .flatMap(dropOffTopicBlocks)
-    .filter((block) => block.role !== 'heading' && (hasPrice(block) || !block.rows[0].isProse))
+  return dropOffTopicBlocks(blocks)
+    .filter(({ role, rows: [row] }) => role !== 'heading' && !row.isNotice)
+    .filter((block) => hasPrice(block) || !block.rows[0].isProse)
     .filter(isDrink);
 }

@@ -45,7 +45,7 @@ export function isLarger(first: Typography, second: Typography): boolean {
   );
 }
 
-function isMuchLarger(first: Typography, second: Typography): boolean {
+export function isMuchLarger(first: Typography, second: Typography): boolean {
   return isLarger(first, second) && first.letterWidth > MIN_MUCH_LARGER_RATIO * second.letterWidth;
 }
 

@@ -1,22 +1,39 @@
 import { findTerms } from '../dictionary/findTerms';
+import type { Term } from '../dictionary/term';
 import { tokenizeText } from '../text';
 import { computeShare } from './arrays';
 import { isServing } from './figures';
-import { CONNECTIVES, OFF_TOPIC_WORDS, SECTION_WORDS, SENTENCE_WORDS } from './menuWords';
+import {
+  CONNECTIVES,
+  FIELD_WORDS,
+  NOTICE_WORDS,
+  OFF_TOPIC_WORDS,
+  SECTION_WORDS,
+  SENTENCE_WORDS,
+  TASTING_WORDS,
+} from './menuWords';
 
 /** What a line's words say about its role, apart from where it stands on the page. */
 export interface Wording {
   /** Mentions a grape, style, region or brand. */
   hasTerm: boolean;
+  /** Mentions a term that few other things share: "Stout", but not "White" or "Italy". */
+  hasDrinkTerm: boolean;
   hasGrape: boolean;
   hasStyle: boolean;
   hasBrand: boolean;
   /** Has no word of its own, only dictionary terms, section words and numbers: "Rioja, Spain". */
   isGeneric: boolean;
-  /** Generic, with a word that only titles use: "Red Wines by the Glass". */
+  /** Has a word that only titles use, and no name: "Bold Reds by the Glass". */
   isSectionTitle: boolean;
   /** Could title a section without wine, beer or spirits: "Hot Drinks". */
   isOffTopic: boolean;
+  /** Mentions food, a hot drink or a soft drink. */
+  hasOffTopicWord: boolean;
+  /** Small print about the venue: "Corkage $25". */
+  isNotice: boolean;
+  /** States one fact after a label: "Hops: Citra". */
+  isField: boolean;
   /** Reads as a sentence or the end of one. */
   isProse: boolean;
 }
@@ -24,10 +41,17 @@ export interface Wording {
 const MIN_NAME_TOKEN_LENGTH = 3;
 const MIN_PROSE_WORD_COUNT = 4;
 const MIN_UNCASED_PROSE_WORD_COUNT = 6;
-/** Counts `SENTENCE_WORDS` and a final period. */
+/** Counts `SENTENCE_WORDS`, `TASTING_WORDS` and a final period. */
 const MIN_SENTENCE_SIGN_COUNT = 3;
+const MIN_TASTING_WORD_COUNT = 3;
+const NOTICE_FORMS = [
+  /\w\.(?:com|net|org|co\.uk)\b|@[a-z]{4}/i, // A web or mail address
+  /\d ?(?:[ap]m)? ?[-–] ?[\d:.]{1,5} ?[ap]m\b/i, // Opening hours
+  /^(?:page|seite|p[aá]gina|(?:mon|tues|wednes|thurs|fri|satur|sun)day,?)(?:$| \d)/i,
+];
 /** "Crisp and refreshing". */
 const ADJECTIVE_PAIR = /^\p{L}+ (?:and|&) \p{Ll}+\.?$/u;
+const FIELD_LABEL = /^\p{L}{3,}(?: \p{L}+)?: \p{L}/u;
 const LONG_WORD = /\p{L}[\p{L}'’-]{3,}/gu;
 const DESCRIPTION_SEPARATOR = / [-–—|] /;
 const LOWERCASE_START = /^\p{Ll}/u;
@@ -42,6 +66,10 @@ export function endsInConnective(text: string): boolean {
   return /[,&]$/.test(text) || CONNECTIVES.has(lastWord);
 }
 
+function countTokens(tokens: string[], words: ReadonlySet<string>): number {
+  return tokens.filter((token) => words.has(token)).length;
+}
+
 function readsAsProse(text: string, ownTokens: string[], isPageCased: boolean): boolean {
   const ownTokenSet = new Set(ownTokens);
   const longWords = text.match(LONG_WORD) ?? [];
@@ -50,7 +78,7 @@ function readsAsProse(text: string, ownTokens: string[], isPageCased: boolean): 
   ).length;
   const capitalizedCount = longWords.filter((word) => !startsInLowercase(word)).length;
   const wordCount = text.split(' ').length;
-  const sentenceWordCount = ownTokens.filter((token) => SENTENCE_WORDS.has(token)).length;
+  const sentenceWordCount = countTokens(ownTokens, SENTENCE_WORDS);
 
   const hasCaseEvidence = isPageCased && text !== text.toUpperCase();
   if (hasCaseEvidence && startsInLowercase(text) && text.endsWith('.')) return true;
@@ -60,12 +88,28 @@ function readsAsProse(text: string, ownTokens: string[], isPageCased: boolean): 
     const isLongEnough = wordCount >= MIN_PROSE_WORD_COUNT || startsInLowercase(text);
     if (lowercaseCount > 1 ? isLongEnough : ADJECTIVE_PAIR.test(text)) return true;
   }
-  const sentenceSignCount = sentenceWordCount + (text.endsWith('.') ? 1 : 0);
-  return wordCount >= MIN_UNCASED_PROSE_WORD_COUNT && sentenceSignCount >= MIN_SENTENCE_SIGN_COUNT;
+  const sentenceSignCount =
+    sentenceWordCount + countTokens(ownTokens, TASTING_WORDS) + (text.endsWith('.') ? 1 : 0);
+  const isSentenceLength = text.endsWith('.') || wordCount >= MIN_UNCASED_PROSE_WORD_COUNT;
+  return sentenceWordCount > 0 && isSentenceLength && sentenceSignCount >= MIN_SENTENCE_SIGN_COUNT;
+}
+
+/** True for "Cherry, Leather, Violet", in any case. */
+function listsFlavors(nameTokens: string[]): boolean {
+  const count = countTokens(nameTokens, TASTING_WORDS);
+  return count >= MIN_TASTING_WORD_COUNT && count > nameTokens.length / 2;
+}
+
+function isDrinkTerm({ kind, category, isGeneric }: Term): boolean {
+  return kind !== 'keyword' && (category === 'spirit' || !isGeneric);
 }
 
 function isNameToken(token: string): boolean {
-  const isStructural = SECTION_WORDS.has(token) || CONNECTIVES.has(token) || isServing(token);
+  const isStructural =
+    SECTION_WORDS.has(token) ||
+    FIELD_WORDS.has(token) ||
+    CONNECTIVES.has(token) ||
+    isServing(token);
   return token.length >= MIN_NAME_TOKEN_LENGTH && !/^\d/.test(token) && !isStructural;
 }
 
@@ -81,17 +125,26 @@ export function analyzeWording(text: string, isPageCased = true): Wording {
   const nameTokens = ownTokens.filter(isNameToken);
   const isGeneric = nameTokens.length === 0;
   const hasSectionWord = tokens.some((token) => SECTION_WORDS.has(token));
+  const hasDrinkTerm = matches.some(({ term }) => isDrinkTerm(term));
 
   return {
+    hasDrinkTerm,
     hasTerm: matches.some(({ term }) => term.kind !== 'keyword'),
     hasBrand: genericMatches.length < matches.length,
     hasStyle: matches.some(({ term }) => term.kind === 'style'),
     hasGrape: matches.some(({ term }) => term.kind === 'grape'),
     isGeneric: isGeneric && (matches.length > 0 || hasSectionWord),
-    isSectionTitle: isGeneric && hasSectionWord,
+    isSectionTitle: hasSectionWord && nameTokens.every((token) => TASTING_WORDS.has(token)),
     isOffTopic:
       matches.length === 0 && computeShare(nameTokens, (token) => OFF_TOPIC_WORDS.has(token)) > 0.5,
-    isProse: !isGeneric && readsAsProse(text, ownTokens, isPageCased),
+    hasOffTopicWord: countTokens(nameTokens, OFF_TOPIC_WORDS) > 0,
+    isNotice:
+      !hasDrinkTerm &&
+      (countTokens(tokens, NOTICE_WORDS) > 0 || NOTICE_FORMS.some((form) => form.test(text))),
+    isField: FIELD_LABEL.test(text),
+    isProse:
+      (!isGeneric && readsAsProse(text, ownTokens, isPageCased)) ||
+      (!hasDrinkTerm && listsFlavors(nameTokens)),
   };
 }
 
