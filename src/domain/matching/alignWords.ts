@@ -1,5 +1,10 @@
+import { distance } from 'fastest-levenshtein';
 import { areTokensSimilar } from './compareTokens';
-import { getWordTerms, type Word } from './words';
+import { getWordTerms, isInitial, isProper, isSignificant, type Word } from './words';
+
+const DIGIT = /\d/;
+/** The share of a word's letters that OCR may have misread. */
+const MAX_MISREAD_SHARE = 0.25;
 
 /** Two dictionary words are synonyms ("Shiraz", "Syrah") or different, never a misspelling. */
 function isMisspelling(first: Word, second: Word): boolean {
@@ -16,10 +21,39 @@ function alignJoinedWords(
     splitWords.forEach((word, index) => {
       const next = splitWords[index + 1];
       if (!next || word.token.length + next.token.length !== joined.token.length) return;
-      if (word.foldedToken + next.foldedToken !== joined.foldedToken) return;
+      if (!areTokensSimilar(word.foldedToken + next.foldedToken, joined.foldedToken)) return;
       sharedWords.add(joined).add(word).add(next);
     });
   }
+}
+
+/** True if `read` could be `word` abbreviated or badly misread: "R." for Robert, "Maus" for Haus. */
+function isDamagedForm(read: Word, word: Word, precedesSharedWord: boolean): boolean {
+  const [readToken, token] = [read.foldedToken, word.foldedToken];
+  if (!(isProper(read) || isInitial(read)) || DIGIT.test(word.token)) return false;
+  if (token.startsWith(readToken)) return precedesSharedWord;
+  return distance(readToken, token) <= MAX_MISREAD_SHARE * token.length;
+}
+
+/**
+ * Adds to `sharedWords` the last unmatched word of a name, if the line has a damaged form of it.
+ * The words that did match make that safe, where the likeness alone would not be.
+ */
+export function alignDamagedWord(
+  nameWords: readonly Word[],
+  lineWords: readonly Word[],
+  sharedWords: Set<Word>,
+): void {
+  const significantWords = nameWords.filter(isSignificant);
+  const [word, ...otherWords] = significantWords.filter((other) => !sharedWords.has(other));
+  const isIdentified = significantWords.some((other) => other !== word && isProper(other));
+  if (!word || otherWords.length > 0 || !isIdentified) return;
+  const read = lineWords.find(
+    (other, index) =>
+      !sharedWords.has(other) &&
+      isDamagedForm(other, word, sharedWords.has(lineWords[index + 1] ?? other)),
+  );
+  if (read) sharedWords.add(word).add(read);
 }
 
 function subtractWords(words: readonly Word[], otherWords: readonly Word[]): Word[] {

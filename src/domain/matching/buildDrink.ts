@@ -1,8 +1,21 @@
 import { describeDrink } from '../dictionary/describeDrink';
+import { findTermsInText } from '../dictionary/findTerms';
 import { isVintageToken } from '../dictionary/isVintageToken';
+import type { Term } from '../dictionary/term';
 import type { Drink } from '../drink';
 import { cleanName } from './cleanName';
 import { getFactualWords, type LineWords } from './lineWords';
+import { getWordTerms } from './words';
+
+/** Returns the grape that completes a name under its heading: "Jordan" under "Chardonnay". */
+function findHeadingGrape({ line, words, terms }: LineWords): Term | undefined {
+  const isTyped = getWordTerms(words).some(
+    ({ kind, grapes }) => kind !== 'region' || grapes?.length,
+  );
+  const [grape, ...otherGrapes] = terms.filter(({ kind }) => kind === 'grape');
+  if (isTyped || !grape || otherGrapes.length > 0) return undefined;
+  return findTermsInText(line.headings.join()).includes(grape) ? grape : undefined;
+}
 
 /** Returns the fields that logging the line saves. */
 export function buildDrink(lineWords: LineWords, currentYear: number): Drink {
@@ -12,7 +25,7 @@ export function buildDrink(lineWords: LineWords, currentYear: number): Drink {
     isVintageToken(token, category, currentYear),
   );
   return {
-    name: cleanName(line.text, category),
+    name: cleanName(line.text, category, findHeadingGrape(lineWords)?.name),
     category,
     grapes: grapes.map((grape) => grape.name),
     style: style?.name,

@@ -1,19 +1,24 @@
 import { isVintageToken } from '../dictionary/isVintageToken';
 import type { Category } from '../drink';
-import { isServing } from '../menu/figures';
 import { MAX_NAME_LENGTH } from '../moment';
 import { collapseWhitespace, truncateText } from '../text';
 import { PHRASE_SEPARATOR } from './readLines';
+import { removeOrigin } from './removeOrigin';
 import { restoreCase } from './restoreCase';
-import { getWordTerms, isProper, isSignificant, readWords, type Word } from './words';
+import { STATE_CODES } from './vocabulary';
+import { getWordTerms, isInitial, isProper, isSignificant, readWords, type Word } from './words';
 
 const FALLBACK_NAME = 'Unnamed drink';
 /** "#12", "12." or "No. 12". A bare number may be part of the name: "19 Crimes". */
 const BIN_NUMBER = /^(?:(?:#|no\. ?)\d{1,5}[.):]?|\d{1,5}[.):])\s/i;
-/** Non-vintage and dietary marks. */
-const MARK = /\b(?:N\.?V|VG|VE|GF)\b\.?/g;
+/** Non-vintage and dietary marks, and appellation classes. */
+const MARK =
+  /(?:« ?)?\b(?:N\.?V|VG|VE|GF|BIO|A\.?O\.?[CP]|D\.?O\.?(?:C\.?G|Ca?|P)|D\.O|I\.?G\.?[PT]|QbA)(?![\p{L}'’])\.?(?: ?»)?/gu;
+/** Signs that OCR makes of ornaments. */
+const STRAY_SIGN = /[{}<>™$£€¢¥\\^]/g;
+const DOUBLE_QUOTE = /["“”„«»]/g;
 const YEAR = /\(\d{4}\)|\b\d{4}\b/g;
-const EDGE_PUNCTUATION = /^[\s,.|/*_=+–—-]+|[\s,|/*_=–—-]+$/g;
+const EDGE_PUNCTUATION = /^[\s,.|/*_=+–—-]+|(?:[\s,|/*_=–—-]|(?<=[\p{L}’]{4})\.)+$/gu;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 /** With this many proper words, a beer or spirit has a name of its own after its producer's. */
 const MIN_FULL_NAME_WORD_COUNT = 3;
@@ -38,38 +43,47 @@ function isRedundant(phrase: Word[], precedingWords: Word[], category: Category)
   );
 }
 
-/** Sets apart a country that follows a grape or style with no punctuation: "Merlot Chile". */
-function separateCountry(text: string, category: Category): string {
-  const words = readWords(text, category);
-  const country = words.at(-1)?.term;
-  if (country?.kind !== 'region' || !country.isGeneric) return text;
-  const precedingIndex = words.findLastIndex(({ term }) => term !== country);
-  if (!words[precedingIndex]?.term) return text;
-  const parts = text.trim().split(/\s+/);
-  const countryParts = parts.splice(precedingIndex + 1 - words.length);
-  return `${parts.join(' ')}, ${countryParts.join(' ')}`;
-}
-
-/** Turns the text of a `ListedDrink` into a name of 1 to `MAX_NAME_LENGTH` characters. */
-export function cleanName(text: string, category: Category): string {
+function splitPhrases(text: string, category: Category): string[] {
   const unmarkedText = removeVintage(text.replace(BIN_NUMBER, ''), category).replace(MARK, '');
-  const phrases = separateCountry(unmarkedText, category)
+  return (LETTER_OR_DIGIT.test(unmarkedText) ? unmarkedText : text)
+    .replace(STRAY_SIGN, '')
+    .replace(/,(["”])/g, '$1,')
     .split(PHRASE_SEPARATOR)
+    .map((phrase) =>
+      phrase.match(DOUBLE_QUOTE)?.length === 1 ? phrase.replace(DOUBLE_QUOTE, '') : phrase,
+    )
     .map((phrase) => collapseWhitespace(phrase).replace(EDGE_PUNCTUATION, ''))
     .filter((phrase) => LETTER_OR_DIGIT.test(phrase));
+}
 
-  const namePhrases: string[] = [];
-  const nameWords: Word[] = [];
-  for (const phrase of phrases) {
+/** True if `phrase` has only fillers, codes and words that the name has already. */
+function addsNothing(phrase: Word[], nameWords: Word[]): boolean {
+  return phrase
+    .filter(isSignificant)
+    .every(
+      (word) =>
+        isInitial(word) ||
+        STATE_CODES.has(word.token) ||
+        nameWords.some(({ token }) => token === word.token),
+    );
+}
+
+/**
+ * Turns the text of a `ListedDrink` into a name of 1 to `MAX_NAME_LENGTH` characters, which ends
+ * in `grapeName` if one is given.
+ */
+export function cleanName(text: string, category: Category, grapeName = ''): string {
+  let name = '';
+  const nameWords = readWords(grapeName, category);
+  for (const phrase of splitPhrases(text, category)) {
     const words = readWords(phrase, category);
-    const isOmitted =
-      /^\D$/.test(phrase) ||
-      isServing(phrase) ||
-      namePhrases.includes(phrase) ||
-      isRedundant(words, nameWords, category);
-    if (isOmitted && namePhrases.length > 0) continue;
-    namePhrases.push(phrase);
+    if (name && (addsNothing(words, nameWords) || isRedundant(words, nameWords, category)))
+      continue;
+    // Only two names need a comma between them: "Aberlour 12 Year Old", but "Albe, Vajra".
+    const separator = words.some(isProper) ? ', ' : ' ';
+    const shortPhrase = category === 'wine' && words.at(-1)?.term ? removeOrigin(phrase) : phrase;
+    name = name ? `${name}${separator}${shortPhrase}` : shortPhrase;
     nameWords.push(...words);
   }
-  return truncateText(restoreCase(namePhrases.join(', ')), MAX_NAME_LENGTH).trim() || FALLBACK_NAME;
+  return truncateText(`${restoreCase(name)} ${grapeName}`, MAX_NAME_LENGTH).trim() || FALLBACK_NAME;
 }

@@ -1,12 +1,13 @@
 import type { Drink } from '../drink';
 import { getDrinkFeatures, type Feature } from '../taste/features';
-import { alignWords } from './alignWords';
+import { alignDamagedWord, alignWords } from './alignWords';
 import type { LineWords } from './lineWords';
 import { removeFigures } from './removeFigures';
 import { isProper, isSignificant, readWords, type Word } from './words';
 
 /** Fewer proper words than this could name any producer's drink. */
 const MIN_STANDALONE_WORD_COUNT = 2;
+const CRU_TOKENS = ['premier', 'grand', 'cru'];
 
 /** How the words of a line and a logged drink correspond. */
 export interface Comparison {
@@ -37,6 +38,23 @@ function countOmittedProducerWords(nameWords: Word[], sharedWords: ReadonlySet<W
   return isOmittedProducer ? count : 0;
 }
 
+/**
+ * Returns the line's words without the rank of a vineyard that the drink's name has too. A vineyard
+ * has one rank, so "Volnay 1er Cru Champans, Lafarge" is "Lafarge Volnay Champans".
+ */
+function omitVineyardRank({ phrases, words }: LineWords, sharedWords: ReadonlySet<Word>): Word[] {
+  if (!words.some(({ token }) => token === 'cru')) return words;
+  const isSharedName = (word?: Word): boolean =>
+    word !== undefined && isProper(word) && sharedWords.has(word);
+  const nameStarts = phrases.flatMap((phrase) =>
+    phrase.words
+      .filter(isSignificant)
+      .filter((word, index, all) => isSharedName(word) && !isSharedName(all[index - 1])),
+  );
+  // One of the shared names is the producer's.
+  return nameStarts.length > 1 ? words.filter(({ token }) => !CRU_TOKENS.includes(token)) : words;
+}
+
 function findExtraWords(words: Word[], drink: Drink, features: readonly Feature[]): Word[] {
   const unexplainedWords = words.filter(
     (word) => isSignificant(word) && !(word.term && features.includes(word.term)),
@@ -52,7 +70,10 @@ export function compareDrink(lineWords: LineWords, drink: Drink): Comparison {
   const { words, contextWords } = lineWords;
   const nameWords = readWords(removeFigures(drink.name), drink.category);
   let producerWords = readWords(drink.producer ?? '', drink.category);
-  const sharedWords = alignWords([...nameWords, ...producerWords], [...words, ...contextWords]);
+  const drinkWords = [...nameWords, ...producerWords];
+  const listedWords = [...words, ...contextWords];
+  const sharedWords = alignWords(drinkWords, listedWords);
+  alignDamagedWord(drinkWords, listedWords, sharedWords);
   if (producerWords.length === 0) {
     producerWords = nameWords.splice(0, countOmittedProducerWords(nameWords, sharedWords));
   }
@@ -65,7 +86,11 @@ export function compareDrink(lineWords: LineWords, drink: Drink): Comparison {
     producerWords,
     sharedWords,
     missingWords: nameWords.filter(isSignificant).filter(isUnshared),
-    extraWords: findExtraWords(words.filter(isUnshared), drink, features),
+    extraWords: findExtraWords(
+      omitVineyardRank(lineWords, sharedWords).filter(isUnshared),
+      drink,
+      features,
+    ),
     hasQuotedName: lineWords.phrases.some(
       (phrase) => phrase.isQuoted && !phrase.words.filter(isSignificant).some(isUnshared),
     ),

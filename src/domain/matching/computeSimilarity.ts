@@ -1,8 +1,19 @@
-import { getAspect } from '../dictionary/term';
+import { getAspect, type Term } from '../dictionary/term';
 import { isDictionaryFeature } from '../taste/features';
+import { alignWords } from './alignWords';
 import type { Comparison } from './compareDrink';
 import { areTokensSimilar } from './compareTokens';
-import { isInitial, isProper, isSignificant, type Word } from './words';
+import { OPTIONAL_WORDS, STATE_CODES } from './vocabulary';
+import {
+  getWordTerms,
+  isInitial,
+  isNumber,
+  isProper,
+  isSignificant,
+  isTown,
+  MAX_CODE_LENGTH,
+  type Word,
+} from './words';
 
 /** A minor word is an initial, or part of a grape, style or region. Any other word weighs 1. */
 const SHARED_MINOR_WORD_WEIGHT = 0.5;
@@ -12,8 +23,6 @@ const MISSING_MINOR_WORD_WEIGHT = 0.175;
 const REMARK_WORD_WEIGHT = 0.25;
 /** A long remark is no more evidence of another drink than a short one. */
 const MAX_REMARK_WEIGHT = 0.35;
-/** Codes of this length or less ("CA", "Dg") are not counted in a remark. */
-const MAX_CODE_LENGTH = 2;
 
 /** Returns the words of the line that would make it another drink if they were extra. */
 function findNamingWords(comparison: Comparison): Word[] {
@@ -37,20 +46,48 @@ function findNamingWords(comparison: Comparison): Word[] {
   });
 }
 
+function isSpelledBy(nameWords: Word[], words: Word[]): boolean {
+  const alignedWords = alignWords(nameWords, words);
+  return nameWords.filter(isSignificant).every((word) => alignedWords.has(word));
+}
+
+/** True if a grape, style or region that the drink lacks says more about it, and not otherwise. */
+function isAddedTerm(
+  term: Term,
+  { lineWords, features, nameWords, sharedWords }: Comparison,
+): boolean {
+  const { words } = lineWords;
+  // The name ends before the term: "Prima Pils German Pilsner", "Ventura Cava Penedès".
+  const startIndex = words.findIndex((word) => word.term === term);
+  const followsName =
+    (term.kind === 'region' || term.category === 'beer') &&
+    getWordTerms(nameWords).some(({ kind }) => kind === term.kind) &&
+    isSpelledBy(nameWords, words.slice(0, startIndex));
+  if (followsName) return true;
+  // "Cream" turns a logged "Ale" into another style.
+  const altersName = words.some((word) => word.term === term && sharedWords.has(word));
+  const knownAspects = features.filter(isDictionaryFeature).map(getAspect);
+  return !altersName && !knownAspects.includes(getAspect(term));
+}
+
 /** True for an extra word that adds information about the drink, without naming another. */
 function isAnnotation(word: Word, comparison: Comparison): boolean {
-  const { lineWords, features, nameWords, sharedWords } = comparison;
+  const { lineWords, nameWords } = comparison;
   const { words, category } = lineWords;
-  if (word.term) {
-    // "Cream" turns a logged "Ale" into another style.
-    const altersName = words.some((other) => other.term === word.term && sharedWords.has(other));
-    const knownAspects = features.filter(isDictionaryFeature).map(getAspect);
-    return !altersName && !knownAspects.includes(getAspect(word.term));
+  if (OPTIONAL_WORDS.has(word.token)) return true;
+  if (word.term) return isAddedTerm(word.term, comparison);
+  const index = words.indexOf(word);
+  const followsStyle =
+    words.slice(0, index).findLast((other) => !isNumber(other))?.term?.kind === 'style';
+  if (!isNumber(word)) {
+    const isStateCode = word === words.at(-1) && STATE_CODES.has(word.token);
+    return (
+      isInitial(word) || isStateCode || (category === 'beer' && followsStyle && isTown(word, words))
+    );
   }
-  if (word.role !== 'number') return isInitial(word);
-  // A bin number or a price. After a beer, it may be a strength class instead: Rochefort 8.
-  const isPriceLikely = category === 'wine' || nameWords.some(({ role }) => role === 'number');
-  return word === words[0] || (word === words.at(-1) && isPriceLikely);
+  // A bin number or a price. After a beer's name, it may be a strength class instead: Rochefort 8.
+  const isPriceLikely = category === 'wine' || followsStyle || nameWords.some(isNumber);
+  return index === 0 || (isPriceLikely && words.slice(index).every(isNumber));
 }
 
 function computeExtraWeight(comparison: Comparison): number {
@@ -60,11 +97,9 @@ function computeExtraWeight(comparison: Comparison): number {
   let remarkWeight = 0;
   for (const word of comparison.extraWords) {
     if (isAnnotation(word, comparison)) continue;
-    const nextTerm = words[words.indexOf(word) + 1]?.term;
-    const isTown = nextTerm?.kind === 'region' && nextTerm.isGeneric;
     if (namingWords.includes(word)) {
       nameWeight += 1;
-    } else if (!word.term && !isTown && word.token.length > MAX_CODE_LENGTH) {
+    } else if (!word.term && !isTown(word, words) && word.token.length > MAX_CODE_LENGTH) {
       remarkWeight += REMARK_WORD_WEIGHT;
     }
   }

@@ -1,8 +1,18 @@
-import { getAspect, isWineColor } from '../dictionary/term';
+import { getAspect, isWineColor, type Term } from '../dictionary/term';
 import { expandTerms, isDictionaryFeature } from '../taste/features';
 import { alignWords } from './alignWords';
 import type { Comparison } from './compareDrink';
-import { getWordTerms, isInitial, isProper, isQualifier, isSignificant, type Word } from './words';
+import {
+  getWordTerms,
+  isInitial,
+  isNumber,
+  isProper,
+  isQualifier,
+  isSignificant,
+  isTown,
+  MAX_CODE_LENGTH,
+  type Word,
+} from './words';
 
 const LOWERCASE_WORD = /(?:^|\s)\p{Ll}{4}/u;
 
@@ -13,7 +23,6 @@ function hasNumberConflict({
   missingWords,
   extraWords,
 }: Comparison): boolean {
-  const isNumber = (word: Word): boolean => word.role === 'number';
   if (nameWords.some(isNumber)) return missingWords.some(isNumber);
   return lineWords.category === 'spirit' && extraWords.some(isNumber);
 }
@@ -21,7 +30,6 @@ function hasNumberConflict({
 /** Reserva is not Gran Reserva. The "Extra" of an added "Extra Brut" only describes the drink. */
 function hasQualifierConflict(comparison: Comparison): boolean {
   const { nameWords, missingWords, extraWords, hasQuotedName } = comparison;
-
   if (missingWords.some(isQualifier)) return true;
   const extraQualifiers = extraWords.filter(isQualifier);
   // A cuvée or a vineyard has one classification, but it can come in two colors.
@@ -41,10 +49,21 @@ function hasContinuedQualifier({ lineWords, sharedWords }: Comparison): boolean 
 }
 
 /** The line has another name in place of part of the drink's: Les Clos for Les Preuses. */
-function hasReplacedName({ missingWords, extraWords }: Comparison): boolean {
-  return [missingWords, extraWords].every((words) =>
-    words.some((word) => isProper(word) && !isInitial(word)),
+function hasReplacedName({ lineWords, missingWords, extraWords }: Comparison): boolean {
+  const isName = (word: Word): boolean => isProper(word) && !isInitial(word);
+  const extraNames = extraWords.filter(isName);
+  if (extraNames.length === 0) return false;
+  if (missingWords.some(isName)) return true;
+  const lineFeatures = expandTerms(lineWords.terms);
+  return (
+    getWordTerms(missingWords).some((term) => !term.isGeneric && !lineFeatures.includes(term)) &&
+    extraNames.some((word) => word.token.length > MAX_CODE_LENGTH && !isTown(word, lineWords.words))
   );
+}
+
+/** Grapes and styles both say what a drink is, so one can replace the other: Red Blend for Merlot. */
+function getSlot(term: Term): string {
+  return term.kind === 'region' || term.isGeneric || isWineColor(term) ? getAspect(term) : 'type';
 }
 
 /** The line has another grape, style or region in place of one in the name: Volnay for Pommard. */
@@ -54,10 +73,10 @@ function hasReplacedTerm({
   features,
 }: Comparison): boolean {
   const alignedWords = alignWords(nameWords, words);
-  const absentAspects = getWordTerms(nameWords.filter((word) => !alignedWords.has(word)))
-    .filter((term) => !terms.includes(term))
-    .map(getAspect);
-  return terms.some((term) => !features.includes(term) && absentAspects.includes(getAspect(term)));
+  const absentSlots = getWordTerms(nameWords.filter((word) => !alignedWords.has(word)))
+    .filter((term) => !expandTerms(terms).includes(term))
+    .map(getSlot);
+  return terms.some((term) => !features.includes(term) && absentSlots.includes(getSlot(term)));
 }
 
 /** Both sides state or imply an aspect, and share nothing of it: Sancerre Rouge and Sancerre. */
@@ -84,10 +103,10 @@ function hasProducerConflict(comparison: Comparison): boolean {
 
 /** A drink logged only as "Pinot Noir" is not every Pinot Noir that a menu says more about. */
 function isTooGeneric({ nameWords, producerWords, sharedWords, extraWords }: Comparison): boolean {
-  if (nameWords.some((word) => isProper(word) || word.role === 'number')) return false;
+  if (nameWords.some((word) => isProper(word) || isNumber(word))) return false;
   const hasProducer = producerWords.some((word) => isSignificant(word) && sharedWords.has(word));
   return extraWords.some((word) =>
-    word.term ? !hasProducer && !word.term.isGeneric : word.role !== 'number' && !isInitial(word),
+    word.term ? !hasProducer && !word.term.isGeneric : !isNumber(word) && !isInitial(word),
   );
 }
 

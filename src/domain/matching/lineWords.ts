@@ -5,8 +5,8 @@ import { getWordTerms, isProper, readWords, type Word } from './words';
 
 /** An apostrophe inside a word neither opens nor closes a quotation. */
 const QUOTATION = /(?:^|\s)["“„«‘'](.{2,80}?)["”“»’'](?=$|[\s,.;)])/;
-/** A vintage ends a phrase: "Volnay 2016 Côte de Beaune". */
-const AFTER_VINTAGE = /\b20\d\d\b/g;
+/** A phrase ends after a vintage, and before "by": "Decoy Merlot by Duckhorn". */
+const PHRASE_END = /\b20\d\d\b| (?=by )/gi;
 /** "Rosé & Orange" does not say which of the two an entry is. */
 const HEADING_CONJUNCTION = /[&+/]|\s(?:and|or|et|y|e|und)\s/i;
 
@@ -35,7 +35,7 @@ function readPhrases(text: string, category: Category): Phrase[] {
   // With a capturing group, `split` puts the quoted parts at the odd indexes.
   return text.split(QUOTATION).flatMap((part, index) =>
     part
-      .replace(AFTER_VINTAGE, '$&,')
+      .replace(PHRASE_END, '$&,')
       .split(PHRASE_SEPARATOR)
       .map((phrase) => ({ words: readWords(phrase, category), isQuoted: index % 2 === 1 }))
       .filter(({ words }) => words.length > 0),

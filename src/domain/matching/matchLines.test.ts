@@ -103,3 +103,43 @@ test('any text gives one result per line, with a name that can be saved', () => 
 
   fc.assert(property, { seed: 1 });
 });
+
+test('a grape that is logged often at four stars matches beside one that is loved more', () => {
+  const journal = [
+    ...repeatMoment(15, { name: 'Riesling', rating: 5 }),
+    ...repeatMoment(10, { name: 'Barolo', rating: 4 }),
+  ];
+
+  expect(matchLine('Barbaresco 2019', journal).reason).toBe('You love Nebbiolo');
+});
+
+test('without ratings, only what is logged often matches', () => {
+  const journal = [
+    ...repeatMoment(20, { name: 'Riesling' }),
+    ...repeatMoment(3, { name: 'Merlot' }),
+  ];
+
+  const results = matchMenu(['Hillside Riesling', 'Hillside Merlot'], journal);
+
+  expect(results.map(({ bucket }) => bucket)).toEqual(['match', 'new']);
+});
+
+test('the reason names the grape, even if the region is rated higher', () => {
+  const journal = [
+    ...repeatMoment(3, { name: 'Mosel Riesling', rating: 4.5 }),
+    ...repeatMoment(3, { name: 'Gamay', rating: 5 }),
+    ...AVERAGE_WINES,
+  ];
+
+  expect(matchLine('Hillside Riesling, Mosel', journal).reason).toBe('You love Riesling');
+});
+
+test.each(['$14', '2019', '5%', '...', 'DOCG', '“', 'Hillside '.repeat(40)])(
+  'the line "%s" gives a name that can be saved',
+  (line) => {
+    const { length } = matchLine(line).drink.name.trim();
+
+    expect(length).toBeGreaterThan(0);
+    expect(length).toBeLessThanOrEqual(MAX_NAME_LENGTH);
+  },
+);

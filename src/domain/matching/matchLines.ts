@@ -15,8 +15,6 @@ import { readLineWords } from './lineWords';
 import type { LoggedDrink } from './LoggedDrink';
 import { readLines, type MenuLine } from './readLines';
 
-const MIN_FIT_SCORE = 0.4;
-
 interface ResultFields {
   /** What Log and quick-log save. */
   drink: Drink;
@@ -75,7 +73,6 @@ export function matchLines(lines: readonly MenuLine[], context: MatchContext): L
 
   return guessCategories(readLines(lines, currentYear)).map(({ line, category }) => {
     const lineWords = readLineWords(line, category);
-
     const fields = { drink: buildDrink(lineWords, currentYear), price: line.price };
 
     const hadDrink = findHadDrink(lineWords, drinkIndex);
@@ -85,7 +82,7 @@ export function matchLines(lines: readonly MenuLine[], context: MatchContext): L
       computeAffinities(tasteStatistics.categories[category]),
     );
     const fit = computeFit(expandTerms(lineWords.terms), affinities);
-    if (fit && fit.fitScore >= MIN_FIT_SCORE) return { bucket: 'match', ...fields, ...fit };
+    if (fit) return { bucket: 'match', ...fields, ...fit };
 
     return {
       bucket: 'new',

@@ -33,12 +33,14 @@ const INLINE_DESCRIPTION = /^(.*\p{Lu}\P{Lu}*?)(?:[,:]| [-–—|]) (\p{Ll}+,? \
 const MIN_PROSE_WORD_COUNT = 2;
 /** "’19", unless the mark opens a quotation. */
 const SHORT_VINTAGE = /(?<=^|\s)['‘’](\d\d)(?=$|[\s,])(?!.*['’](?:$|[\s,]))/;
+/** "2019er", or "2019/20" where either may be served. */
+const VINTAGE_SUFFIX = /(\b(?:19|20)\d\d|['‘’]\d\d)(?:er|\/\d\d)\b/i;
 const DETAIL_SEPARATOR = ' · ';
 /** Bounds the work per line; no drink needs more to be identified. */
 const MAX_TEXT_LENGTH = 400;
 
-function expandShortVintage(text: string, currentYear: number): string {
-  return text.replace(SHORT_VINTAGE, (_, digits: string) => {
+function normalizeVintage(text: string, currentYear: number): string {
+  return text.replace(VINTAGE_SUFFIX, '$1').replace(SHORT_VINTAGE, (_, digits: string) => {
     const age = (currentYear - Number(digits)) % 100;
     return String(currentYear - age);
   });
@@ -57,7 +59,7 @@ export function readLines(lines: readonly MenuLine[], currentYear: number): List
   const details = lines.map(({ detail }) => (detail ? detail.split(DETAIL_SEPARATOR) : []));
   return lines.map((line, index) => {
     const { text, price } = splitPrice(truncateText(line.text, MAX_TEXT_LENGTH));
-    const { name, description } = splitInlineDescription(expandShortVintage(text, currentYear));
+    const { name, description } = splitInlineDescription(normalizeVintage(text, currentYear));
     const listedDrink: ListedDrink = {
       text: removeFigures(name),
       price: price ?? line.price,

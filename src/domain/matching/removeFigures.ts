@@ -2,6 +2,12 @@ import { findStrength, isVolume } from '../menu/figures';
 
 const DIGIT = /\d/;
 const NUMBER_WITH_UNIT = /\b\d[\d.,]{0,7} ?[a-z]{1,3}\b/gi;
+/** The rank of a Bordeaux estate, which all its bottles share: "2ème Cru Classé". */
+const ESTATE_RANK =
+  /(?:\b(?:\d\p{L}{1,4}|premier) )?(?:grand )?cru (?:class[ée]|bourgeois)(?!\p{L})|\b(?:\d[a-z]{2}|first|second|third|fourth|fifth) growth\b/giu;
+/** Time in the barrel, a share of a blend, a disgorgement date, or a volume after its unit. */
+const LABELLED_NUMBER =
+  /\b(?:\d\d?-)?\d\d? (?:months|mois|meses|mesi)\b(?: \p{Ll}+)*|\b100 ?%(?: agave)?|\b(?:dg|disg)\.? \d[\d/]*|\b(?:cl|lt|ml)\.? ?\d[\d.,]*/giu;
 /** Names the alcohol-free version of a drink, so it stays. */
 const ZERO_STRENGTH = /^0(?:[.,]0)? ?%/;
 
@@ -13,10 +19,11 @@ function removeStrengths(text: string): string {
   return `${text.slice(0, strength.index)}${replacement} ${removeStrengths(rest)}`;
 }
 
-/** Replaces each strength and volume with a comma, since it separates the text around it. */
+/** Replaces each figure that is no part of a name with a comma, since it separates the text around it. */
 export function removeFigures(text: string): string {
-  if (!DIGIT.test(text)) return text;
-  return removeStrengths(text).replace(NUMBER_WITH_UNIT, (figure) =>
-    isVolume(figure.replace(' ', '')) ? ',' : figure,
-  );
+  const unrankedText = text.replace(ESTATE_RANK, ',');
+  if (!DIGIT.test(unrankedText)) return unrankedText;
+  return removeStrengths(unrankedText)
+    .replace(NUMBER_WITH_UNIT, (figure) => (isVolume(figure.replace(' ', '')) ? ',' : figure))
+    .replace(LABELLED_NUMBER, ',');
 }

@@ -10,17 +10,19 @@ export const CONNECTIVES = toWordSet(`
 
 /** Words that a menu adds to a producer's name, or drops from it. */
 export const COMPANY_WORDS = toWordSet(`
-  ab ag agricola azienda az beer beers bierbrouwerij birrificio bodega bodegas brasserie brauerei
-  breweries brewers brewery brewhouse brewing brewpub brouwerij browar bryggeri bryghus cantina
-  cantine cellars cerveceria ch chateau cidery co company distillers distillery distilling dom
-  domaine domaines estate estates family famille fattoria fils freres gmbh inc llc ltd maison pere
-  pivovar privatbrauerei tenuta vina vineyard vineyards weingut wine winery wines
+  ab ag agr agricola azienda az beer beers bierbrouwerij birrificio bodega bodegas brasserie
+  brauerei brauhaus breweries brewers brewery brewhouse brewing brewpub brouwerij browar bryggeri
+  bryghus cantina cantine cellars celler cerveceria ch chateau cidery co company distillers
+  distillery distilling dom domaine domaines estate estates famiglia familia family famille
+  fattoria fils fratelli freres gmbh inc llc ltd maison pere pivovar privatbrauerei tenuta tenute
+  vignobles vina vineyard vineyards weingut wine winery wines
 `);
 
 /** Appellation classes, dietary marks and packaging: they never tell two drinks apart. */
 const LISTING_WORDS = toWordSet(`
-  aoc aop ava bin bio bottled can cans cuvee doc doca docg dop draft draught fass fut gf igp igt keg
-  list magnum menu monopole nv organic pression spina vdf ve vegan vegetarian vg vin vino vinos vins
+  aoc aop ava bin bio bottled can cans cuvee dac dg disg doc doca docg dop draft draught fass fut
+  gf gutswein igp igt keg list magnum menu monopole nv organic pression qba qualitatswein spina
+  vdf vdp ve vegan vegetarian vg vin vino vinos vins vqa
 `);
 
 const NATIONALITIES = toWordSet(`
@@ -28,11 +30,23 @@ const NATIONALITIES = toWordSet(`
   french german greek irish italian japanese mexican portuguese scottish spanish turkish
 `);
 
+/** Postal codes of American and Australian states, except those that are also common words. */
+export const STATE_CODES = toWordSet(`
+  ak az ca co ct fl ga ia ks ky ma md mi mn mo nc nh nj nm nsw nv ny pa qld ri sa sc tn tx ut va vic
+  vt wa wi wy
+`);
+
 /** Words that tell a producer's drinks apart, even where the rest of the name is the same. */
 export const QUALIFIERS = toWordSet(`
   anejo auslese barrel black blue classico crianza cru ddh double extra feinherb gold gran grand
-  imperial kabinett light lite nitro platinum premier reposado reserva reserve riserva roble rosado
-  rosato rose session silver spatlese superieur superiore triple trocken villages vs vsop xo zero
+  imperial kabinett light nitro platinum premier reposado reserva reserve riserva roble rosado
+  rosato rose session silver spatlese superieur superiore triple villages vs vsop xo zero
+`);
+
+/** Words that a menu adds to the standard version of a drink: "Bombay Original Dry". */
+export const OPTIONAL_WORDS = toWordSet(`
+  biodynamic classic dry label metodo naturtrub original premium proprietary sec secco seco split
+  style sustainable traditional trocken vintage
 `);
 
 const FILLERS = new Set([...CONNECTIVES, ...COMPANY_WORDS, ...LISTING_WORDS, ...NATIONALITIES]);

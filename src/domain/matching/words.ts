@@ -4,9 +4,10 @@ import { isDescriptor, type Term } from '../dictionary/term';
 import type { Category } from '../drink';
 import { isServing } from '../menu/figures';
 import { foldConfusables } from './compareTokens';
+import { findFlagshipTokens } from './flagships';
 import { repairTokens } from './repairTokens';
 import { tokenizeName } from './tokenizeName';
-import { isFiller, QUALIFIERS } from './vocabulary';
+import { isFiller, QUALIFIERS, STATE_CODES } from './vocabulary';
 
 /**
  * A `descriptor` is part of a grape, style or region, and a `keyword` is another word of the trade
@@ -24,6 +25,8 @@ export interface Word {
 }
 
 const NUMBER = /^\d+$/;
+/** A word of this length or less beside a name is a code: "CA", "Dg". */
+export const MAX_CODE_LENGTH = 2;
 
 function getRole(token: string, category: Category, term?: Term): WordRole {
   if (isFiller(token) || isServing(token) || isVintageToken(token, category)) return 'filler';
@@ -40,12 +43,13 @@ export function readWords(text: string, category: Category): Word[] {
   for (const { term, startIndex, endIndex } of findTerms(tokens, category)) {
     terms.fill(term, startIndex, endIndex);
   }
+  const flagshipTokens = findFlagshipTokens(tokens);
   return tokens.map((token, index) => {
     const term = terms[index];
     return {
       token,
       foldedToken: foldConfusables(token),
-      role: getRole(token, category, term),
+      role: flagshipTokens.includes(token) ? 'filler' : getRole(token, category, term),
       term: term && isDescriptor(term) ? term : undefined,
     };
   });
@@ -59,6 +63,10 @@ export function isProper(word: Word): boolean {
   return word.role === 'proper';
 }
 
+export function isNumber(word: Word): boolean {
+  return word.role === 'number';
+}
+
 export function isQualifier(word: Word): boolean {
   return word.role === 'qualifier';
 }
@@ -66,6 +74,13 @@ export function isQualifier(word: Word): boolean {
 /** True for a single Latin letter, which is an initial, a dietary mark or an OCR error. */
 export function isInitial({ token }: Word): boolean {
   return token.length === 1 && token >= 'a' && token <= 'z';
+}
+
+/** True if a country, a state or its code follows `word` in `words`: "Chico, CA". */
+export function isTown(word: Word, words: readonly Word[]): boolean {
+  const next = words[words.indexOf(word) + 1];
+  if (next?.term) return next.term.kind === 'region' && next.term.isGeneric === true;
+  return STATE_CODES.has(next?.token ?? '');
 }
 
 /** Returns the distinct terms that `words` are part of, in order. */

@@ -14,6 +14,10 @@ export interface CategoryTotals extends Totals {
   features: Map<string, FeatureTotals>;
 }
 
+export interface FeatureListTotals extends Totals {
+  keys: readonly string[];
+}
+
 interface TagListTotals extends Totals {
   tagIds: readonly string[];
 }
@@ -30,6 +34,8 @@ export class TasteStatistics implements MomentIndex {
     beer: createCategoryTotals(),
     spirit: createCategoryTotals(),
   };
+  /** By list of feature keys, which tells how many moments two features have in common. */
+  readonly featureLists = new Map<string, FeatureListTotals>();
   /** By list of tag ids, so that a moment with two duplicates of one tag can be counted once. */
   readonly tagLists = new Map<string, TagListTotals>();
 
@@ -50,9 +56,12 @@ export class TasteStatistics implements MomentIndex {
     const category = this.categories[moment.category];
     addTotals(category, change);
     if (moment.favorite) this.favoriteCount += sign;
-    for (const feature of getDrinkFeatures(moment)) {
+    const features = getDrinkFeatures(moment);
+    for (const feature of features) {
       applyChange(category.features, feature.key, change, () => ({ ...createTotals(), feature }));
     }
+    const keys = features.map(({ key }) => key);
+    applyChange(this.featureLists, keys.join('\n'), change, () => ({ ...createTotals(), keys }));
     const { tagIds } = moment;
     applyChange(this.tagLists, tagIds.join(), change, () => ({ ...createTotals(), tagIds }));
   }

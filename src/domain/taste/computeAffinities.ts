@@ -1,19 +1,24 @@
 import type { TermKind } from '../dictionary/term';
 import type { CategoryTotals, FeatureTotals } from './TasteStatistics';
-import { getAverageRating } from './totals';
+import { getAverageRating, getOpinionWeight } from './totals';
 
 /** Pseudo-moments that pull the drinker's mean weight, and each feature's, toward 0. */
 const MEAN_PRIOR_COUNT = 5;
 const FEATURE_PRIOR_COUNT = 3;
 const MIN_MOMENT_COUNT = 2;
 const MIN_STAPLE_COUNT = 3;
+/** Relative to the count of the most-logged feature of the same kind. */
+const MIN_STAPLE_SHARE = 0.5;
 const MAX_DISLIKED_RATING = 2;
-export const MIN_LOVED_RATING = 4;
+/** About four stars: one 3.5 among several 4s does not change what the drinker loves. */
+export const MIN_LOVED_RATING = 3.9;
 
 export interface Affinity {
   totals: FeatureTotals;
   /** From 0, for no better than the drinker's average, to 1 for the best feature of its kind. */
   value: number;
+  /** A grape or style that is logged often and loved. */
+  isStaple: boolean;
   isDisliked: boolean;
 }
 
@@ -23,6 +28,16 @@ export type Affinities = ReadonlyMap<string, Affinity>;
 function isDisliked(totals: FeatureTotals): boolean {
   const { ratedCount, ratingSum } = totals;
   return ratedCount >= MIN_MOMENT_COUNT && ratingSum <= MAX_DISLIKED_RATING * ratedCount;
+}
+
+function isStaple(totals: FeatureTotals, maxCount: number): boolean {
+  const { feature, count } = totals;
+  return (
+    feature.kind !== 'region' &&
+    !feature.isGeneric &&
+    count >= Math.max(MIN_STAPLE_COUNT, MIN_STAPLE_SHARE * maxCount) &&
+    (getAverageRating(totals) ?? 0) >= MIN_LOVED_RATING
+  );
 }
 
 function getMaxByKind(
@@ -39,34 +54,33 @@ function getMaxByKind(
 
 /** Measures how much more than their average drink of `category` the drinker likes each feature. */
 export function computeAffinities(category: CategoryTotals): Affinities {
-  const meanWeight = category.weightSum / (category.count + MEAN_PRIOR_COUNT);
-  const getPreference = ({ weightSum, count }: FeatureTotals): number =>
-    (weightSum - meanWeight * count) / (count + FEATURE_PRIOR_COUNT);
+  const meanWeight = getOpinionWeight(category) / (category.ratedCount + MEAN_PRIOR_COUNT);
+  const getPreference = (totals: FeatureTotals): number =>
+    (getOpinionWeight(totals) - meanWeight * totals.ratedCount) /
+    (totals.ratedCount + FEATURE_PRIOR_COUNT);
 
   const features = [...category.features.values()].filter(({ count }) => count >= MIN_MOMENT_COUNT);
   const maxPreferences = getMaxByKind(features, getPreference);
   const maxCounts = getMaxByKind(features, ({ feature, count }) => (feature.isGeneric ? 0 : count));
 
-  // The most-logged grape or style sets the average, so it can never be far above it.
-  const isLovedStaple = (totals: FeatureTotals): boolean =>
-    totals.feature.kind !== 'region' &&
-    !totals.feature.isGeneric &&
-    totals.count === maxCounts[totals.feature.kind] &&
-    totals.count >= MIN_STAPLE_COUNT &&
-    (getAverageRating(totals) ?? 0) >= MIN_LOVED_RATING;
-
-  function computeValue(totals: FeatureTotals): number {
-    if (isLovedStaple(totals)) return 1;
+  function computeAffinity(totals: FeatureTotals): Affinity {
+    const { feature, count, ratedCount, weightSum } = totals;
+    const maxCount = Math.max(count, maxCounts[feature.kind]);
     const preference = getPreference(totals);
+    const ratingValue = preference > 0 ? preference / maxPreferences[feature.kind] : 0;
+    // Without a rating, having a drink again is the only sign of liking it.
+    const habitValue = (count - ratedCount) / maxCount;
     // The best of several poorly rated features is still not liked.
-    const isLiked = preference > 0 && totals.weightSum > 0;
-    return isLiked ? preference / maxPreferences[totals.feature.kind] : 0;
+    const likedValue = preference >= 0 && weightSum > 0 ? Math.max(ratingValue, habitValue) : 0;
+    // A staple sets the drinker's average, so it can never be far above it.
+    const stapleValue = isStaple(totals, maxCount) ? count / maxCount : 0;
+    return {
+      totals,
+      value: Math.max(likedValue, stapleValue),
+      isStaple: stapleValue > 0,
+      isDisliked: isDisliked(totals),
+    };
   }
 
-  return new Map(
-    features.map((totals) => [
-      totals.feature.key,
-      { totals, value: computeValue(totals), isDisliked: isDisliked(totals) },
-    ]),
-  );
+  return new Map(features.map((totals) => [totals.feature.key, computeAffinity(totals)]));
 }

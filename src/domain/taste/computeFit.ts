@@ -1,10 +1,13 @@
+import type { DescriptorKind } from '../dictionary/term';
 import { MIN_LOVED_RATING, type Affinities, type Affinity } from './computeAffinities';
 import type { Feature } from './features';
 import { formatFeatureLabel } from './formatFeatureLabel';
 import { getAverageRating } from './totals';
 
+const MIN_FIT_SCORE = 0.4;
+
 export interface Fit {
-  /** Above 0 and at most 1. */
+  /** From `MIN_FIT_SCORE` to 1. */
   fitScore: number;
   /** Why, in the drinker's words: "You love Riesling". */
   reason: string;
@@ -17,7 +20,17 @@ function describeAffinity({ totals }: Affinity): string {
   return rating >= MIN_LOVED_RATING ? `You love ${label}` : `You like ${label}`;
 }
 
-/** Returns undefined if the drinker likes none of `features`, or dislikes one. */
+/** Prefers a grape, then a style, that would match alone: a region says less about a taste. */
+function selectReason(liked: readonly Affinity[]): Affinity | undefined {
+  const strong = liked
+    .filter(({ value }) => value >= MIN_FIT_SCORE)
+    .sort((first, second) => second.value - first.value);
+  const findKind = (kind: DescriptorKind): Affinity | undefined =>
+    strong.find(({ totals }) => totals.feature.kind === kind);
+  return findKind('grape') ?? findKind('style') ?? findKind('region');
+}
+
+/** Returns undefined unless a drink with `features` matches the drinker's taste. */
 export function computeFit(features: readonly Feature[], affinities: Affinities): Fit | undefined {
   // Liking Italy or Ale says little about one Barolo or Saison.
   const specificFeatures = features.filter(({ isGeneric }) => !isGeneric);
@@ -25,10 +38,11 @@ export function computeFit(features: readonly Feature[], affinities: Affinities)
     ({ key }) => affinities.get(key) ?? [],
   );
   const liked = known.filter(({ value }) => value > 0);
-  if (liked.length === 0 || known.some(({ isDisliked }) => isDisliked)) return undefined;
-  const strongest = liked.reduce((best, next) => (next.value > best.value ? next : best));
-  return {
-    fitScore: liked.reduce((sum, { value }) => sum + value, 0) / liked.length,
-    reason: describeAffinity(strongest),
-  };
+  const reason = selectReason(liked);
+  if (!reason || known.some(({ isDisliked }) => isDisliked)) return undefined;
+  const fitScore = Math.max(
+    liked.reduce((sum, { value }) => sum + value, 0) / liked.length,
+    ...liked.filter(({ isStaple }) => isStaple).map(({ value }) => value),
+  );
+  return fitScore >= MIN_FIT_SCORE ? { fitScore, reason: describeAffinity(reason) } : undefined;
 }

@@ -99,7 +99,12 @@ test('duplicates of a tag count once per moment, and a deleted tag not at all', 
 });
 
 test.each([
-  [['Mosel', 'Mosel', 'Port', 'Port'], 'You keep coming back to Riesling, Mosel and Port.'],
+  [['Mosel', 'Mosel', 'Port', 'Port'], 'You keep coming back to Riesling and Port.'],
+  [['Mosel Kabinett', 'Mosel Kabinett'], 'You keep coming back to Riesling.'],
+  [
+    ['Napa Merlot', 'Napa Merlot', 'Napa Syrah', 'Gavi', 'Gavi', 'Port', 'Port'],
+    'You keep coming back to Napa Valley, Cortese and Port.',
+  ],
   [['Gamay', 'Gamay', 'Merlot'], 'You keep coming back to Gamay.'],
   [['House Red', 'House Red'], 'You keep coming back to red wine.'],
   [['Gamay', 'Merlot'], 'So far you’ve enjoyed Gamay and Merlot.'],

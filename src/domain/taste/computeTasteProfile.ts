@@ -2,6 +2,7 @@ import type { DescriptorKind } from '../dictionary/term';
 import { CATEGORIES, type Category } from '../drink';
 import { getOrCreate } from '../getOrCreate';
 import { selectDistinctFeatures } from './selectDistinctFeatures';
+import { selectHighlights } from './selectHighlights';
 import { getTagFeatures, type TagResolver } from './tagFeatures';
 import type { FeatureTotals, TasteStatistics } from './TasteStatistics';
 import { addTotals, createTotals, getAverageRating, type Totals } from './totals';
@@ -37,6 +38,8 @@ export interface TasteProfile {
   styles: RankedFeature[];
   regions: RankedFeature[];
   tags: RankedFeature[];
+  /** Up to three of the grapes, regions and styles, which describe different moments. */
+  highlights: RankedFeature[];
 }
 
 type LabelledTotals = Totals & Omit<RankedFeature, 'weight'>;
@@ -113,6 +116,9 @@ export function computeTasteProfile(
     return selectDistinctFeatures(ranked, TOP_FEATURE_COUNT).map(toRankedFeature);
   }
 
+  const grapes = getTopFeatures('grape');
+  const styles = getTopFeatures('style');
+  const regions = getTopFeatures('region');
   return {
     momentCount: wine.count + beer.count + spirit.count,
     favoriteCount: statistics.favoriteCount,
@@ -122,9 +128,13 @@ export function computeTasteProfile(
       beer: summarizeCategory(beer),
       spirit: summarizeCategory(spirit),
     },
-    grapes: getTopFeatures('grape'),
-    styles: getTopFeatures('style'),
-    regions: getTopFeatures('region'),
+    grapes,
+    styles,
+    regions,
     tags: rankByWeight(tags).slice(0, TOP_FEATURE_COUNT).map(toRankedFeature),
+    highlights: selectHighlights(
+      [...grapes, ...regions, ...styles],
+      [...statistics.featureLists.values()],
+    ),
   };
 }

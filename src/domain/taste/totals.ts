@@ -45,6 +45,11 @@ export function addTotals(target: Totals, addend: Totals): void {
   target.ratingSum += addend.ratingSum;
 }
 
+/** Returns the part of `weightSum` that ratings and favorites make up. */
+export function getOpinionWeight({ weightSum, count, ratedCount }: Totals): number {
+  return weightSum - UNRATED_WEIGHT * (count - ratedCount);
+}
+
 export function getAverageRating({ ratedCount, ratingSum }: Totals): number | undefined {
   return ratedCount === 0 ? undefined : ratingSum / ratedCount;
 }
