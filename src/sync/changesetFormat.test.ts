@@ -39,3 +39,23 @@ test('a photo id that is a path makes the changeset damaged', () => {
 
   expect(decodeChangeset(encodeChangeset(buildJournalRecords({ moments }))).kind).toBe('damaged');
 });
+
+test('a moment that differs from its stored version is validated', () => {
+  const stored = buildMoment();
+  const bytes = encodeChangeset(buildJournalRecords({ moments: [{ ...stored, rating: 9 }] }));
+
+  expect(decodeChangeset(bytes, () => stored).kind).toBe('damaged');
+});
+
+test('a deleted moment without its name is damaged, not a tombstone', () => {
+  const moments = [buildMoment({ name: undefined, deletedAt: '2027-01-01T00:00:00.000Z' })];
+
+  expect(decodeChangeset(encodeChangeset(buildJournalRecords({ moments }))).kind).toBe('damaged');
+});
+
+test('a moment stored from a changeset is identical in the next one', () => {
+  const bytes = encodeChangeset(buildJournalRecords({ moments: [buildMoment()] }));
+  const [stored] = decodeChangeset(bytes).records.moments;
+
+  expect(decodeChangeset(bytes, () => stored).identicalMoments).toEqual([stored]);
+});

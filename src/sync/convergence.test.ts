@@ -35,12 +35,25 @@ function listDeviceRecords(device: SyncDevice) {
   return listRecords(getJournalRecords(device.journal.records));
 }
 
+/** Ids take part in tie-breaks, so a schedule is reproducible only with fixed ones. */
+function createSequentialRandom() {
+  let callCount = 0;
+  return {
+    getRandomBytes(byteCount: number) {
+      callCount += 1;
+      const bytes = new Uint8Array(byteCount);
+      new DataView(bytes.buffer).setUint32(0, callCount);
+      return bytes;
+    },
+  };
+}
+
 /** Empties `storage` for reuse, because sql.js never frees an unclosed database. */
-async function startEmptyDevice(storage, cloud) {
+async function startEmptyDevice(storage, cloud, random) {
   await prepareDatabase(storage.database);
   await storage.database.executeScript('DELETE FROM records');
   storage.fileSystem.files.clear();
-  const device = new SyncDevice({ ...storage, clock: createFakeClock() }, cloud);
+  const device = new SyncDevice({ ...storage, clock: createFakeClock(), random }, cloud);
   await device.restartApp();
   return device;
 }
@@ -114,7 +127,10 @@ async function expectConvergedPhotos(devices: SyncDevice[], cloud, writtenVersio
 
 async function checkSchedule(storages, schedule) {
   const cloud = createCloud();
-  const devices = await Promise.all(storages.map((storage) => startEmptyDevice(storage, cloud)));
+  const random = createSequentialRandom();
+  const devices = await Promise.all(
+    storages.map((storage) => startEmptyDevice(storage, cloud, random)),
+  );
   const writtenVersions = new Set();
   try {
     for (const step of schedule) {

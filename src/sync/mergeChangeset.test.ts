@@ -4,6 +4,7 @@ import {
   addChangesetFile,
   createCloud,
   createDevice,
+  listCloudNames,
   readCloudMomentNames,
   seedCloud,
   startDevice,
@@ -39,6 +40,16 @@ test('a stale changeset neither restores a deleted moment nor removes a later on
   await waitUntilIdle();
 
   expect(device.getMomentNames()).toEqual(['Gamay']);
+});
+
+test('a changeset that only loses a tie is replaced', async () => {
+  const cloud = createCloud();
+  const winner = buildMoment({ name: 'Gamay' });
+  const losingName = await seedCloud(cloud, { moments: [{ ...winner, name: 'Gamay Noir' }] });
+
+  await startDevice(cloud, { moments: [winner] });
+
+  expect(await listCloudNames(cloud)).not.toContain(losingName);
 });
 
 test('a half-written changeset is merged once it is complete', async () => {

@@ -3,13 +3,13 @@ import { mergeRecords } from '../domain/mergeRecords';
 import type { CloudFile } from '../services/cloudStorage';
 import type { Journal } from '../store/Journal';
 import { getJournalRecords, putJournalRecords } from '../store/journalRecords';
-import { decodeChangeset } from './changesetFormat';
+import { decodeChangeset, type ValidChangeset } from './changesetFormat';
 import { countRecords, getJournalVersion } from './getJournalVersion';
 import { listPhotoIds } from './planPhotos';
 import { runWithStagingFile } from './stagingFiles';
 import type { SyncContext } from './syncContext';
-import { supersedeOwnChangeset } from './syncState';
-import { SYNC_STATE } from './syncValues';
+import { supersedeAllChangesets } from './syncState';
+import { SUPERSEDED_VERSION, SYNC_STATE } from './syncValues';
 
 function readCloudFile(context: SyncContext, name: string): Promise<Uint8Array> {
   return runWithStagingFile(context, async (stagingUri) => {
@@ -18,20 +18,34 @@ function readCloudFile(context: SyncContext, name: string): Promise<Uint8Array> 
   });
 }
 
+/** True if `local` holds a record that `changeset` lacks, or has in a losing version. */
+function isOutdated({ records, identicalMoments }: ValidChangeset, local: JournalRecords): boolean {
+  const identicalIds = new Set(identicalMoments.map(({ id }) => id));
+  const moments = local.moments.filter(({ id }) => !identicalIds.has(id));
+  return countRecords(mergeRecords(records, { ...local, moments })) > 0;
+}
+
 /** One transaction stores the records and marks the file as merged. */
-function commitMerge(journal: Journal, name: string, incoming: JournalRecords): Promise<void> {
+function commitMerge(journal: Journal, name: string, changeset: ValidChangeset): Promise<void> {
+  const { records, identicalMoments } = changeset;
+  const moments = [...identicalMoments, ...records.moments];
   return journal.runCommand((transaction) => {
-    const changes = mergeRecords(getJournalRecords(journal.records), incoming);
+    const local = getJournalRecords(journal.records);
+    const changes = mergeRecords(local, records);
     putJournalRecords(transaction, changes);
+
+    // Versions do not reveal who lost a tie on `updatedAt`, so a losing side is marked explicitly.
     const state = journal.records.getValue(SYNC_STATE);
-    // The winner of a tie on `updatedAt` changes the journal without changing its version.
     const versions =
-      countRecords(changes) > 0 ? supersedeOwnChangeset(state) : state.mergedVersions;
+      countRecords(changes) > 0 ? supersedeAllChangesets(state) : state.mergedVersions;
+    const version = isOutdated(changeset, local)
+      ? SUPERSEDED_VERSION
+      : getJournalVersion({ ...records, moments });
     transaction.setValue(SYNC_STATE, {
       ...state,
-      mergedVersions: { ...versions, [name]: getJournalVersion(incoming) },
+      mergedVersions: { ...versions, [name]: version },
       // Includes the photos of losing versions, which the journal never references.
-      trackedPhotoIds: [...new Set([...state.trackedPhotoIds, ...listPhotoIds(incoming.moments)])],
+      trackedPhotoIds: [...new Set([...state.trackedPhotoIds, ...listPhotoIds(moments)])],
     });
   });
 }
@@ -40,8 +54,9 @@ function commitMerge(journal: Journal, name: string, incoming: JournalRecords): 
 export function mergeChangeset(context: SyncContext, file: CloudFile): Promise<void> {
   const { journal, fileFailures } = context;
   return fileFailures.attemptTransfer(file, async () => {
-    const changeset = decodeChangeset(await readCloudFile(context, file.name));
-    if (changeset.kind === 'valid') await commitMerge(journal, file.name, changeset.records);
+    const bytes = await readCloudFile(context, file.name);
+    const changeset = decodeChangeset(bytes, (id) => journal.records.getRecord('moments', id));
+    if (changeset.kind === 'valid') await commitMerge(journal, file.name, changeset);
     else fileFailures.setReason(file, changeset.kind);
   });
 }

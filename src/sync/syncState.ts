@@ -23,3 +23,10 @@ export function supersedeOwnChangeset(state: SyncState): SyncState['mergedVersio
   if (ownChangeset === undefined) return mergedVersions;
   return { ...mergedVersions, [ownChangeset.name]: SUPERSEDED_VERSION };
 }
+
+/** Returns `mergedVersions` with every changeset marked for replacement. */
+export function supersedeAllChangesets(state: SyncState): SyncState['mergedVersions'] {
+  return Object.fromEntries(
+    Object.keys(state.mergedVersions).map((name) => [name, SUPERSEDED_VERSION]),
+  );
+}
