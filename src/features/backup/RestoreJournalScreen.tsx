@@ -1,0 +1,59 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import { useState, type ReactElement } from 'react';
+import { useFileImport } from '../../navigation/useFileImport';
+import { useSync } from '../../sync/useSync';
+import { RowGroup } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { ButtonRow } from '../../ui/ListRow';
+import { NavigationBar } from '../../ui/NavigationBar';
+import { Screen } from '../../ui/Screen';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { useWriteErrorAlert } from '../../ui/writeErrors';
+import { CloudRestore } from './CloudRestore';
+
+function RestoreChoices({ onChooseCloud }: { onChooseCloud: () => void }): ReactElement {
+  const startImport = useFileImport();
+  return (
+    <EmptyState title="Bring your journal" message="Pick up where you left off.">
+      <RowGroup>
+        <ButtonRow
+          icon={CloudDownload}
+          title="Restore from iCloud"
+          subtitle="Turns on iCloud sync"
+          onPress={onChooseCloud}
+        />
+        <ButtonRow
+          icon={ArchiveRestore}
+          title="Restore from a backup"
+          subtitle="Choose a file you exported"
+          onPress={() => startImport('ImportBackup')}
+        />
+      </RowGroup>
+    </EmptyState>
+  );
+}
+
+export function RestoreJournalScreen(): ReactElement {
+  const sync = useSync(useWriteErrorAlert());
+  const [isCloudChosen, setIsCloudChosen] = useState(false);
+
+  function startCloudRestore(): void {
+    setIsCloudChosen(true);
+    if (sync.status.kind === 'off') sync.setEnabled(true);
+    else sync.syncNow();
+  }
+
+  return (
+    <Screen>
+      <NavigationBar title="Restore" />
+      <ScrollContent>
+        {isCloudChosen && sync.status.kind !== 'off' ? (
+          <CloudRestore {...sync} />
+        ) : (
+          <RestoreChoices onChooseCloud={startCloudRestore} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
