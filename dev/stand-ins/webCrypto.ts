@@ -1,3 +1,4 @@
+import { concatenateBytes } from '../../src/backup/concatenateBytes';
 import {
   KEY_BYTE_COUNT,
   TAG_BYTE_COUNT,
@@ -36,10 +37,6 @@ export const webCrypto: Crypto = {
     return { ciphertext: bytes.subarray(0, -TAG_BYTE_COUNT), tag: bytes.subarray(-TAG_BYTE_COUNT) };
   },
 
-  decryptChunk({ ciphertext, tag }, parameters) {
-    const bytes = new Uint8Array(ciphertext.length + tag.length);
-    bytes.set(ciphertext);
-    bytes.set(tag, ciphertext.length);
-    return runCipher('decrypt', bytes, parameters).catch(() => undefined);
-  },
+  decryptChunk: ({ ciphertext, tag }, parameters) =>
+    runCipher('decrypt', concatenateBytes([ciphertext, tag]), parameters).catch(() => undefined),
 };

@@ -13,33 +13,27 @@ async function readNextValue<T>(reader: ReadableStreamDefaultReader<T>): Promise
 /** Reads a tar archive whose entries are known in advance, one entry at a time. */
 export class TarReader {
   private readonly entries: ReadableStreamDefaultReader<ParsedTarEntry>;
-  /** Shared by all entries: allocating one for each photo slows an import and raises its memory. */
-  private buffer = new Uint8Array();
 
   constructor(archive: ReadableStream<Uint8Array>) {
     // Only strict mode detects truncation and damaged entry headers.
     this.entries = archive.pipeThrough(createTarDecoder({ strict: true })).getReader();
   }
 
-  /** Returns the content of the next entry. The next call overwrites the returned bytes. */
-  async readEntry(expectedName: string, maxByteCount: number): Promise<Uint8Array> {
+  /** Returns the content of the next entry, in chunks: joining them would copy every photo. */
+  async readEntry(expectedName: string, maxByteCount: number): Promise<Uint8Array[]> {
     const entry = await readNextValue(this.entries);
     if (entry?.header.name !== expectedName || entry.header.type !== 'file') {
       throw new BackupError('damaged', `The next entry is not the file ${expectedName}`);
     }
-    const byteCount = entry.header.size;
-    if (byteCount > maxByteCount) {
+    if (entry.header.size > maxByteCount) {
       throw new BackupError('tooLarge', `${expectedName} exceeds ${maxByteCount} bytes`);
     }
-    if (byteCount > this.buffer.length) this.buffer = new Uint8Array(byteCount);
-
     const body = entry.body.getReader();
-    let offset = 0;
+    const chunks: Uint8Array[] = [];
     for (let chunk = await readNextValue(body); chunk; chunk = await readNextValue(body)) {
-      this.buffer.set(chunk, offset);
-      offset += chunk.length;
+      chunks.push(chunk);
     }
-    return this.buffer.subarray(0, offset);
+    return chunks;
   }
 
   /** Reads the rest of the input, and rejects unless it is the end-of-archive marker. */

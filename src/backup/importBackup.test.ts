@@ -69,8 +69,8 @@ test.each(['merge', 'replace'] as const)(
       await expect(importBytes(device, bytes, { mode })).rejects.toThrow(StorageFullError);
       expect(await captureState(device)).toEqual(oldState);
     }
-    // The picked file, two staged photos, their two moves, the rows and the commit.
-    expect(writeCount).toBe(7);
+    // The picked file's move; an open, a write and a move per new photo; the rows; the commit.
+    expect(writeCount).toBe(9);
   },
 );
 

@@ -13,6 +13,7 @@ import { openTestJournal } from '../../test/testJournal';
 import { TAG_BYTE_COUNT } from '../services/crypto';
 import { CHUNK_BYTE_COUNT } from './archiveFile';
 import { MAX_MANIFEST_BYTE_COUNT, MAX_PHOTO_BYTE_COUNT } from './archiveLayout';
+import { concatenateBytes } from './concatenateBytes';
 import { HEADER_BYTE_COUNT } from './encryptionHeader';
 
 const PHOTO = buildPhoto();
@@ -32,10 +33,6 @@ async function collectErrorCodes(files: Uint8Array[], options = { password: PASS
   expect(device.journal.records.getRecords('moments')).toEqual([]);
   expect(device.services.fileSystem.files.size).toBe(0);
   return [...codes];
-}
-
-function concatenateBytes(chunks: Uint8Array[]) {
-  return new Uint8Array(Buffer.concat(chunks));
 }
 
 function flipBit(bytes: Uint8Array, byteIndex: number) {

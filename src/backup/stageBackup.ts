@@ -1,3 +1,4 @@
+import type { FileSystem } from '../services/fileSystem';
 import { openArchiveInput } from './archiveFile';
 import {
   CHECKSUMS_ENTRY_NAME,
@@ -9,6 +10,7 @@ import {
 import { BackupError } from './BackupError';
 import type { BackupSession, TransferOptions } from './BackupSession';
 import { ChecksumList } from './ChecksumList';
+import { concatenateBytes } from './concatenateBytes';
 import { parseManifest, type Manifest } from './manifest';
 import { TarReader } from './TarReader';
 
@@ -21,13 +23,28 @@ export function getStagedPhotoUri(session: BackupSession, photoId: string): stri
   return `${getPhotoDirectoryUri(session)}/${photoId}`;
 }
 
+async function writeChunks(
+  fileSystem: FileSystem,
+  uri: string,
+  chunks: Uint8Array[],
+): Promise<void> {
+  const file = await fileSystem.openWriter(uri);
+  try {
+    for (const chunk of chunks) await file.writeBytes(chunk);
+  } finally {
+    file.close();
+  }
+}
+
 async function readEntries(
   session: BackupSession,
   tar: TarReader,
   onProgress: TransferOptions['onProgress'],
 ): Promise<Manifest> {
   const { journal, services, signal } = session;
-  const manifestBytes = await tar.readEntry(MANIFEST_ENTRY_NAME, MAX_MANIFEST_BYTE_COUNT);
+  const manifestBytes = concatenateBytes(
+    await tar.readEntry(MANIFEST_ENTRY_NAME, MAX_MANIFEST_BYTE_COUNT),
+  );
   const manifest = parseManifest(manifestBytes);
   const checksums = manifest.hasChecksums ? new ChecksumList(services.crypto) : undefined;
   await checksums?.addEntry(MANIFEST_ENTRY_NAME, manifestBytes);
@@ -35,19 +52,19 @@ async function readEntries(
   for (const [photoIndex, photoId] of manifest.photoIds.entries()) {
     signal.throwIfAborted();
     const entryName = getPhotoEntryName(photoId);
-    const bytes = await tar.readEntry(entryName, MAX_PHOTO_BYTE_COUNT);
-    await checksums?.addEntry(entryName, bytes);
+    const chunks = await tar.readEntry(entryName, MAX_PHOTO_BYTE_COUNT);
+    await checksums?.addEntry(entryName, concatenateBytes(chunks));
     // Photos are immutable, so one that the journal has needs no second copy. If it is purged
     // before the import commits, the import fails on the missing file and changes nothing.
     if (!journal.momentPhotos.hasPhoto(photoId)) {
-      await services.fileSystem.writeFile(getStagedPhotoUri(session, photoId), bytes);
+      await writeChunks(services.fileSystem, getStagedPhotoUri(session, photoId), chunks);
     }
     onProgress?.((photoIndex + 1) / manifest.photoIds.length);
   }
 
   if (checksums) {
-    const storedBytes = await tar.readEntry(CHECKSUMS_ENTRY_NAME, MAX_MANIFEST_BYTE_COUNT);
-    if (new TextDecoder().decode(storedBytes) !== checksums.getText()) {
+    const chunks = await tar.readEntry(CHECKSUMS_ENTRY_NAME, MAX_MANIFEST_BYTE_COUNT);
+    if (new TextDecoder().decode(concatenateBytes(chunks)) !== checksums.getText()) {
       throw new BackupError('damaged', `The entries do not match ${CHECKSUMS_ENTRY_NAME}`);
     }
   }

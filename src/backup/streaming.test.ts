@@ -35,7 +35,6 @@ function trackBufferedBytes({ services }: Device) {
   services.fileSystem = {
     ...fileSystem,
     readFile: (uri) => fileSystem.readFile(uri).then(countRead),
-    writeFile: (uri, bytes) => fileSystem.writeFile(uri, countWrite(bytes)),
     async openReader(uri) {
       const reader = await fileSystem.openReader(uri);
       return { ...reader, readBytes: (byteCount) => reader.readBytes(byteCount).then(countRead) };
