@@ -12,3 +12,5 @@ export function defineValue<T>(key: string, defaultValue: T): StoredValue<T> {
 
 /** The only value that travels with sync and backups. */
 export const SCAN_UNLOCKED_AT = defineValue<Timestamp | undefined>('scanUnlockedAt', undefined);
+
+export const APP_LOCK_ENABLED = defineValue('appLock', false);
