@@ -7,9 +7,8 @@ export const MAX_PRESET_NAME_LENGTH = 40;
 /** A date range that ends today, so that a saved preset moves with the calendar. */
 export type RelativePeriod = 'last30Days' | 'thisYear';
 
-/** Criteria combine with AND. An empty list or an absent bound does not restrict. */
-export interface FilterCriteria {
-  query: string;
+/** Filters combine with AND. An empty list or an absent bound does not restrict. */
+export interface Filters {
   categories: Category[];
   minRating?: number;
   maxRating?: number;
@@ -21,6 +20,10 @@ export interface FilterCriteria {
   tagIds: string[];
   personIds: string[];
   favoritesOnly: boolean;
+}
+
+export interface FilterCriteria extends Filters {
+  query: string;
 }
 
 export const EMPTY_CRITERIA: FilterCriteria = {

@@ -1,8 +1,7 @@
-import type { FilterCriteria } from '../filterPreset';
+import type { Filters } from '../filterPreset';
 import type { LabelDirectory } from '../LabelDirectory';
 import { DAY_MS, type LocalDate } from '../localTime';
 import { MAX_RATING } from '../moment';
-import { searchEntries } from './searchEntries';
 import type { TimelineEntry } from './Timeline';
 
 export interface FilterContext {
@@ -13,22 +12,22 @@ export interface FilterContext {
 
 type EntryPredicate = (entry: TimelineEntry) => boolean;
 
-function createFavoritePredicate({ favoritesOnly }: FilterCriteria): EntryPredicate | undefined {
+function createFavoritePredicate({ favoritesOnly }: Filters): EntryPredicate | undefined {
   return favoritesOnly ? (entry) => entry.moment.favorite : undefined;
 }
 
-function createCategoryPredicate({ categories }: FilterCriteria): EntryPredicate | undefined {
+function createCategoryPredicate({ categories }: Filters): EntryPredicate | undefined {
   return categories.length > 0 ? (entry) => categories.includes(entry.moment.category) : undefined;
 }
 
-function createRatingPredicate(criteria: FilterCriteria): EntryPredicate | undefined {
-  if (criteria.minRating === undefined && criteria.maxRating === undefined) return undefined;
-  const { minRating = 0, maxRating = MAX_RATING } = criteria;
+function createRatingPredicate(filters: Filters): EntryPredicate | undefined {
+  if (filters.minRating === undefined && filters.maxRating === undefined) return undefined;
+  const { minRating = 0, maxRating = MAX_RATING } = filters;
   return ({ moment: { rating } }) =>
     rating !== undefined && rating >= minRating && rating <= maxRating;
 }
 
-function getFirstDayMs({ period, from }: FilterCriteria, today: LocalDate): number {
+function getFirstDayMs({ period, from }: Filters, today: LocalDate): number {
   switch (period) {
     case 'last30Days':
       return Date.parse(today) - 29 * DAY_MS;
@@ -39,13 +38,10 @@ function getFirstDayMs({ period, from }: FilterCriteria, today: LocalDate): numb
   }
 }
 
-function createDatePredicate(
-  criteria: FilterCriteria,
-  today: LocalDate,
-): EntryPredicate | undefined {
-  const lastDay = criteria.period === undefined ? criteria.to : today;
-  if (lastDay === undefined && criteria.from === undefined) return undefined;
-  const startMs = getFirstDayMs(criteria, today);
+function createDatePredicate(filters: Filters, today: LocalDate): EntryPredicate | undefined {
+  const lastDay = filters.period === undefined ? filters.to : today;
+  if (lastDay === undefined && filters.from === undefined) return undefined;
+  const startMs = getFirstDayMs(filters, today);
   const endMs = lastDay === undefined ? Infinity : Date.parse(lastDay) + DAY_MS;
   return ({ wallTimeMs }) =>
     wallTimeMs !== undefined && wallTimeMs >= startMs && wallTimeMs < endMs;
@@ -53,39 +49,39 @@ function createDatePredicate(
 
 function createLabelPredicate(
   field: 'tagIds' | 'personIds',
-  criteria: FilterCriteria,
+  filters: Filters,
   directory: LabelDirectory,
 ): EntryPredicate | undefined {
-  const labels = directory.resolveIds(criteria[field]);
+  const labels = directory.resolveIds(filters[field]);
   if (labels.length === 0) return undefined;
   const recordIds = new Set(labels.flatMap((label) => label.recordIds));
   const isSelected = (id: string): boolean => recordIds.has(id);
   return (entry) => entry.moment[field].some(isSelected);
 }
 
-function createPredicates(criteria: FilterCriteria, context: FilterContext): EntryPredicate[] {
+function createPredicates(filters: Filters, context: FilterContext): EntryPredicate[] {
   return [
-    createFavoritePredicate(criteria),
-    createRatingPredicate(criteria),
-    createDatePredicate(criteria, context.today),
-    createCategoryPredicate(criteria),
-    createLabelPredicate('tagIds', criteria, context.tags),
-    createLabelPredicate('personIds', criteria, context.people),
+    createFavoritePredicate(filters),
+    createRatingPredicate(filters),
+    createDatePredicate(filters, context.today),
+    createCategoryPredicate(filters),
+    createLabelPredicate('tagIds', filters, context.tags),
+    createLabelPredicate('personIds', filters, context.people),
   ].filter((predicate) => predicate !== undefined);
 }
 
-/** Counts the filters of `criteria` that restrict the list. The query is not a filter. */
-export function countActiveFilters(criteria: FilterCriteria, context: FilterContext): number {
-  return createPredicates(criteria, context).length;
+/** Counts the filters that restrict the list. */
+export function countActiveFilters(filters: Filters, context: FilterContext): number {
+  return createPredicates(filters, context).length;
 }
 
 /** Returns the entries that pass every filter. Within one filter, any selected value matches. */
 export function filterEntries(
   entries: readonly TimelineEntry[],
-  criteria: FilterCriteria,
+  filters: Filters,
   context: FilterContext,
 ): readonly TimelineEntry[] {
   let matches = entries;
-  for (const predicate of createPredicates(criteria, context)) matches = matches.filter(predicate);
-  return searchEntries(matches, criteria.query, [...context.tags.labels, ...context.people.labels]);
+  for (const predicate of createPredicates(filters, context)) matches = matches.filter(predicate);
+  return matches;
 }

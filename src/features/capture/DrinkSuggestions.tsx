@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-export const MAX_DRINK_SUGGESTION_COUNT = 3;
+const MAX_DRINK_SUGGESTION_COUNT = 3;
 
 interface DrinkSuggestionsProps {
   typedName: string;

@@ -13,6 +13,11 @@ export function EmptyJournal(): ReactElement {
         message="Keep the wines, beers and spirits worth remembering. No account, no tracking."
       >
         <Button label="Log a drink" onPress={() => navigation.navigate('Capture')} />
+        <Button
+          label="Restore or import a journal"
+          variant="plain"
+          onPress={() => navigation.navigate('RestoreJournal')}
+        />
       </EmptyState>
     </ScrollContent>
   );

@@ -30,7 +30,7 @@ export function FiltersScreen({ navigation, route }: RootScreenProps<'Filters'>)
   const journal = useJournal();
   const promptForName = useNamePrompt();
   const [criteria, setCriteria] = useState(route.params.criteria);
-  const { matchCount } = useJournalListing(criteria);
+  const { matchCount } = useJournalListing(criteria, criteria.query);
 
   function updateCriteria(changes: Partial<FilterCriteria>): void {
     setCriteria({ ...criteria, ...changes });

@@ -2,9 +2,9 @@ import { useScrollToTop } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { EMPTY_CRITERIA, type FilterCriteria } from '../../domain/filterPreset';
+import { EMPTY_CRITERIA } from '../../domain/filterPreset';
 import type { TabScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -12,37 +12,37 @@ import { IconButton } from '../../ui/IconButton';
 import { LargeTitle } from '../../ui/LargeTitle';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { BackupReminder } from './BackupReminder';
 import { EmptyJournal } from './EmptyJournal';
 import { MomentList, type MomentListHandle } from './MomentList';
 import { OnThisDay } from './OnThisDay';
 import { PresetChips } from './PresetChips';
 import { SearchField } from './SearchField';
+import { useCriteria } from './useCriteria';
 import { useJournalListing } from './useJournalListing';
 
-/** Holds the current criteria, and replaces them each time the filter sheet returns new ones. */
-function useCriteria(
-  sheetCriteria = EMPTY_CRITERIA,
-): [FilterCriteria, (criteria: FilterCriteria) => void] {
-  const [criteria, setCriteria] = useState(sheetCriteria);
-  const [previousSheetCriteria, setPreviousSheetCriteria] = useState(sheetCriteria);
-  if (sheetCriteria !== previousSheetCriteria) {
-    setPreviousSheetCriteria(sheetCriteria);
-    setCriteria(sheetCriteria);
-  }
-  return [criteria, setCriteria];
-}
+const LIST_HEADER = (
+  <>
+    <BackupReminder />
+    <OnThisDay />
+  </>
+);
 
 export function JournalScreen({ navigation, route }: TabScreenProps<'Journal'>): ReactElement {
-  const [criteria, setCriteria] = useCriteria(route.params?.criteria);
-  const listedCriteria = useDeferredValue(criteria);
-  const { items, matchCount, totalCount, activeFilterCount } = useJournalListing(listedCriteria);
-  const isUnfiltered = activeFilterCount === 0 && listedCriteria.query === '';
+  const { filters, query, setQuery, setCriteria } = useCriteria(route.params?.criteria);
+  const criteria = { ...filters, query };
+  const listedQuery = useDeferredValue(query);
+  const { items, matchCount, totalCount, activeFilterCount } = useJournalListing(
+    filters,
+    listedQuery,
+  );
+  const isUnfiltered = activeFilterCount === 0 && listedQuery === '';
 
   const listRef = useRef<MomentListHandle>(null);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [listedCriteria]);
+  }, [filters, listedQuery]);
 
   function openFilters(): void {
     Keyboard.dismiss();
@@ -79,18 +79,15 @@ export function JournalScreen({ navigation, route }: TabScreenProps<'Journal'>):
         {addButton}
       </LargeTitle>
       <View style={styles.controls}>
-        <SearchField
-          query={criteria.query}
-          onChange={(query) => setCriteria({ ...criteria, query })}
-        />
+        <SearchField query={query} onChange={setQuery} />
         <PresetChips
-          criteria={listedCriteria}
+          criteria={criteria}
           activeFilterCount={activeFilterCount}
           onChange={setCriteria}
         />
       </View>
       {matchCount > 0 ? (
-        <MomentList ref={listRef} items={items} header={isUnfiltered ? <OnThisDay /> : undefined} />
+        <MomentList ref={listRef} items={items} header={isUnfiltered ? LIST_HEADER : undefined} />
       ) : (
         <ScrollContent>
           <EmptyState

@@ -1,12 +1,13 @@
-import { useCallback } from 'react';
-import type { FilterCriteria } from '../../domain/filterPreset';
+import { useCallback, useMemo } from 'react';
+import type { Filters } from '../../domain/filterPreset';
 import { useToday } from '../../services/useToday';
 import { useJournalQuery } from '../../store/hooks/useJournalQuery';
-import { listMoments, type JournalListing } from './listMoments';
+import { createMomentLister, type JournalListing } from './createMomentLister';
 
-export function useJournalListing(criteria: FilterCriteria): JournalListing {
+export function useJournalListing(filters: Filters, query: string): JournalListing {
   const today = useToday();
-  return useJournalQuery(
-    useCallback((records) => listMoments(records, criteria, today), [criteria, today]),
+  const listMoments = useJournalQuery(
+    useCallback((records) => createMomentLister(records, filters, today), [filters, today]),
   );
+  return useMemo(() => listMoments(query), [listMoments, query]);
 }
