@@ -10,7 +10,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const ALLOWED_IMPORTS = {
   domain: [],
   services: ['domain'],
-  navigation: ['domain'],
+  navigation: ['services', 'domain'],
   platform: ['services', 'domain'],
   ui: ['services', 'domain'],
   store: ['services', 'domain'],

@@ -1,12 +1,16 @@
 import { Switch, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createDialogAuthenticator } from '../dev/stand-ins/dialogAuthenticator';
+import { createDirectoryCloudStorage } from '../dev/stand-ins/directoryCloudStorage';
 import { createManualLifecycle } from '../dev/stand-ins/manualLifecycle';
+import { webCrypto } from '../dev/stand-ins/webCrypto';
 import { createFakeDialogs } from './fakes/fakeDialogs';
 import { createPickedPhoto, createStorageServices } from './testJournal';
 
 /** One device. Pass the same services to `renderApp` again to simulate a restart. */
 export async function createTestServices() {
   const storage = await createStorageServices();
+  const dialogs = createFakeDialogs();
 
   async function pickOneImage() {
     const { sourceUri, width, height } = createPickedPhoto(storage.fileSystem);
@@ -15,8 +19,11 @@ export async function createTestServices() {
 
   return {
     ...storage,
+    authenticator: createDialogAuthenticator(dialogs),
+    cloudStorage: createDirectoryCloudStorage(storage),
+    crypto: webCrypto,
     DatePicker: (props: object) => <View {...props} />,
-    dialogs: createFakeDialogs(),
+    dialogs,
     documentPicker: { pickDocument: jest.fn(async () => undefined) },
     haptics: { playFeedback: jest.fn() },
     lifecycle: createManualLifecycle(),

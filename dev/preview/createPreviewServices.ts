@@ -1,7 +1,10 @@
 import { systemClock } from '../../src/services/clock';
 import type { Services } from '../../src/services/services';
+import { createDialogAuthenticator } from '../stand-ins/dialogAuthenticator';
+import { createDirectoryCloudStorage } from '../stand-ins/directoryCloudStorage';
 import { createManualLifecycle, type ManualLifecycle } from '../stand-ins/manualLifecycle';
 import { StorageFaults } from '../stand-ins/StorageFaults';
+import { webCrypto } from '../stand-ins/webCrypto';
 import { webRandom } from '../stand-ins/webRandom';
 import { createPreviewDocumentPicker, downloadFile } from './browserFiles';
 import { PhoneSafeAreaProvider } from './PhoneFrame';
@@ -14,6 +17,7 @@ import { createTesseractRecognizer } from './tesseractRecognizer';
 
 /** The services, with the controls that their stand-ins add. */
 export interface PreviewServices extends Services {
+  cloudStorage: ReturnType<typeof createDirectoryCloudStorage>;
   dialogs: PreviewDialogs;
   faults: StorageFaults;
   lifecycle: ManualLifecycle;
@@ -33,7 +37,14 @@ export async function createPreviewServices(storageName: string): Promise<Previe
   const dialogs = createPreviewDialogs();
   const fileSystem = faults.wrapFileSystem(await openPreviewFileSystem(storageName));
   return {
+    authenticator: createDialogAuthenticator(dialogs),
     clock: systemClock,
+    cloudStorage: createDirectoryCloudStorage({
+      fileSystem,
+      clock: systemClock,
+      random: webRandom,
+    }),
+    crypto: webCrypto,
     database: faults.wrapDatabase(await openPreviewDatabase(storageName)),
     DatePicker: PreviewDatePicker,
     dialogs,

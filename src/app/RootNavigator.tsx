@@ -1,5 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ExportBackupScreen } from '../features/backup/ExportBackupScreen';
+import { ImportBackupScreen } from '../features/backup/ImportBackupScreen';
+import { RecentlyDeletedScreen } from '../features/backup/RecentlyDeletedScreen';
+import { RestoreJournalScreen } from '../features/backup/RestoreJournalScreen';
 import { CaptureScreen } from '../features/capture/CaptureScreen';
 import { FeatureMomentsScreen } from '../features/journal/FeatureMomentsScreen';
 import { FiltersScreen } from '../features/journal/FiltersScreen';
@@ -23,6 +27,10 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="ScanReview" component={ScanReviewScreen} />
       <Stack.Screen name="ScanResults" component={ScanResultsScreen} />
       <Stack.Screen name="TagsAndPeople" component={TagsAndPeopleScreen} />
+      <Stack.Screen name="ExportBackup" component={ExportBackupScreen} />
+      <Stack.Screen name="ImportBackup" component={ImportBackupScreen} />
+      <Stack.Screen name="RestoreJournal" component={RestoreJournalScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Group screenOptions={{ presentation: 'modal' }}>
         <Stack.Screen name="Capture" component={CaptureScreen} />

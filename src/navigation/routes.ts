@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Drink } from '../domain/drink';
 import type { FilterCriteria } from '../domain/filterPreset';
+import type { PickedDocument } from '../services/documentPicker';
 
 export type TabParamList = {
   /** The filter sheet returns its result through `criteria`. */
@@ -30,6 +31,11 @@ export type RootStackParamList = {
   ScanReview: { scanId: string };
   ScanResults: { scanId: string };
   TagsAndPeople: undefined;
+  ExportBackup: undefined;
+  /** `document` is the chosen file, which the screen deletes. */
+  ImportBackup: { document: PickedDocument };
+  RestoreJournal: undefined;
+  RecentlyDeleted: undefined;
   About: undefined;
 };
 

@@ -1,8 +1,11 @@
 import { Switch } from 'react-native';
 import { systemClock } from '../services/clock';
 import type { Services } from '../services/services';
+import { createDeviceCloudStorage } from './createDeviceCloudStorage';
 import { createDeviceDatabase } from './createDeviceDatabase';
 import { createDevicePhotoPicker } from './createDevicePhotoPicker';
+import { deviceAuthenticator } from './deviceAuthenticator';
+import { deviceCrypto } from './deviceCrypto';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceDialogs } from './deviceDialogs';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
@@ -18,7 +21,10 @@ import { deviceTextRecognizer } from './deviceTextRecognizer';
 /** Call once per process: the result owns the database connection and the photo picker's lock. */
 export function createDeviceServices(): Services {
   return {
+    authenticator: deviceAuthenticator,
     clock: systemClock,
+    cloudStorage: createDeviceCloudStorage(),
+    crypto: deviceCrypto,
     database: createDeviceDatabase(),
     DatePicker: DeviceDatePicker,
     dialogs: deviceDialogs,

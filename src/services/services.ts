@@ -1,6 +1,9 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { SwitchProps } from 'react-native';
+import type { Authenticator } from './authenticator';
 import type { Clock } from './clock';
+import type { CloudStorage } from './cloudStorage';
+import type { Crypto } from './crypto';
 import type { Database } from './database';
 import type { DatePickerProps } from './datePicker';
 import type { Dialogs } from './dialogs';
@@ -16,7 +19,10 @@ import type { TextRecognizer } from './textRecognizer';
 
 /** Everything that the app needs from the device. An entry point passes it to `App`. */
 export interface Services {
+  authenticator: Authenticator;
   clock: Clock;
+  cloudStorage: CloudStorage;
+  crypto: Crypto;
   database: Database;
   /** The system's compact date control. */
   DatePicker: ComponentType<DatePickerProps>;

@@ -3,8 +3,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { layout } from './layout';
 import { useBottomInset } from './useBottomInset';
 
-/** Leaves room for the error or the suggestions under the focused field. */
-const KEYBOARD_CLEARANCE = 96;
+/** Leaves room under the focused field for its error or suggestions, and for a bottom bar. */
+const KEYBOARD_CLEARANCE = 136;
 
 /** The scrolling body of a screen, which keeps the focused field above the keyboard. */
 export function ScrollContent({ children }: PropsWithChildren): ReactElement {

@@ -4,6 +4,7 @@ export const scenes: Scene[] = [
   {
     path: '/?sample',
     async runScene({ app, saveScreenshot }) {
+      await app.pressControl('Dismiss backup reminder');
       await saveScreenshot('journal');
       await app.openMoment(0);
       await saveScreenshot('moment');

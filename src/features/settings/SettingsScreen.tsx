@@ -8,7 +8,11 @@ import { ButtonRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { FormSection } from '../../ui/Section';
+import { AppLockRow } from './AppLockRow';
+import { BackupSection } from './BackupSection';
+import { RecentlyDeletedRow } from './RecentlyDeletedRow';
 import { ScanHistoryRow } from './ScanHistoryRow';
+import { SyncSection } from './SyncSection';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useRootNavigation();
@@ -18,9 +22,12 @@ export function SettingsScreen(): ReactElement {
       <ScrollContent>
         <FormSection title="Privacy">
           <RowGroup>
+            <AppLockRow />
             <ScanHistoryRow />
           </RowGroup>
         </FormSection>
+        <SyncSection />
+        <BackupSection />
         <FormSection title="Your journal">
           <RowGroup>
             <ButtonRow
@@ -28,6 +35,7 @@ export function SettingsScreen(): ReactElement {
               title="Tags and people"
               onPress={() => navigation.navigate('TagsAndPeople')}
             />
+            <RecentlyDeletedRow />
           </RowGroup>
         </FormSection>
         <RowGroup>
