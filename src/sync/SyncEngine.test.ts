@@ -140,6 +140,20 @@ test('a call that times out is waiting, and then retried', async () => {
   expect([kindAfterTimeout, device.getStatusKind()]).toEqual(['waiting', 'upToDate']);
 });
 
+test('a retry requested during a read that then fails repeats the read', async () => {
+  const cloud = createCloud();
+  await seedCloud(cloud, { moments: [buildMoment({ name: 'Gamay' })] });
+  const device = await createDevice(cloud);
+  jest.spyOn(device.services.cloudStorage, 'copyFromCloud').mockImplementationOnce(async () => {
+    device.engine.syncNow();
+    throw new Error('Read failed');
+  });
+
+  await device.startSync();
+
+  expect(device.getMomentNames()).toEqual(['Gamay']);
+});
+
 test('an upload without progress changes from syncing to waiting', async () => {
   const device = await createDevice(createCloud(), { moments: buildMoments(1) });
   await device.setCloudFaults({ connection: 'stalled' });

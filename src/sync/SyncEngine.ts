@@ -29,6 +29,7 @@ export class SyncEngine {
   private isStarted = false;
   private isPassRunning = false;
   private isPassRequested = false;
+  private isRetryRequested = false;
   /** True once iCloud has reported nothing for `RETRY_DELAY_MS` while a transfer is unfinished. */
   private isStalled = false;
   private cancelWriteTimer: CancelTimer | undefined;
@@ -107,8 +108,7 @@ export class SyncEngine {
   }
 
   private retryFailures(): void {
-    this.context.fileFailures.clearReasons();
-    this.context.cloud.clearPendingRequests();
+    this.isRetryRequested = true;
     this.requestPass();
   }
 
@@ -122,19 +122,29 @@ export class SyncEngine {
     this.cancelRetryTimer?.();
     while (this.isStarted && this.isPassRequested) {
       this.isPassRequested = false;
-      try {
-        await runSyncPass(this.context, (status, hasStep) => {
-          const isWaiting = status.kind === 'syncing' && this.isStalled && !hasStep;
-          this.setStatus(isWaiting ? { kind: 'waiting' } : status);
-        });
-      } catch (error) {
-        this.setStatus({ kind: error instanceof StorageFullError ? 'deviceFull' : 'waiting' });
-      }
+      await this.runPass();
     }
     this.isPassRunning = false;
     const isUnfinished = this.status.kind === 'syncing' || this.status.kind === 'waiting';
     if (this.isStarted && isUnfinished) this.scheduleRetry();
     else this.isStalled = false;
+  }
+
+  private async runPass(): Promise<void> {
+    // Failures are cleared between passes, since a running one can still record another.
+    if (this.isRetryRequested) {
+      this.isRetryRequested = false;
+      this.context.fileFailures.clearReasons();
+      this.context.cloud.clearPendingRequests();
+    }
+    try {
+      await runSyncPass(this.context, (status, hasStep) => {
+        const isWaiting = status.kind === 'syncing' && this.isStalled && !hasStep;
+        this.setStatus(isWaiting ? { kind: 'waiting' } : status);
+      });
+    } catch (error) {
+      this.setStatus({ kind: error instanceof StorageFullError ? 'deviceFull' : 'waiting' });
+    }
   }
 
   private scheduleRetry(): void {
