@@ -83,3 +83,9 @@ export function alignWords(firstWords: readonly Word[], secondWords: readonly Wo
   alignJoinedWords(secondWords, firstRest, sharedWords);
   return sharedWords;
 }
+
+/** True if `words` have every significant word of `nameWords`. */
+export function isSpelledBy(nameWords: Word[], words: Word[]): boolean {
+  const alignedWords = alignWords(nameWords, words);
+  return nameWords.filter(isSignificant).every((word) => alignedWords.has(word));
+}

@@ -1,19 +1,9 @@
-import { getAspect, type Term } from '../dictionary/term';
-import { isDictionaryFeature } from '../taste/features';
-import { alignWords } from './alignWords';
+import { isSpelledBy } from './alignWords';
 import type { Comparison } from './compareDrink';
 import { areTokensSimilar } from './compareTokens';
-import { OPTIONAL_WORDS, STATE_CODES } from './vocabulary';
-import {
-  getWordTerms,
-  isInitial,
-  isNumber,
-  isProper,
-  isSignificant,
-  isTown,
-  MAX_CODE_LENGTH,
-  type Word,
-} from './words';
+import { isAnnotation } from './isAnnotation';
+import type { Phrase } from './lineWords';
+import { isInitial, isProper, isSignificant, isTown, MAX_CODE_LENGTH, type Word } from './words';
 
 /** A minor word is an initial, or part of a grape, style or region. Any other word weighs 1. */
 const SHARED_MINOR_WORD_WEIGHT = 0.5;
@@ -32,6 +22,10 @@ function findNamingWords(comparison: Comparison): Word[] {
   // Text before the producer is a label of the menu's own: "Light and fresh Cloudy Bay".
   const isInsideName = (word?: Word): boolean =>
     isShared(word) && !areTokensSimilar(word.foldedToken, firstToken);
+  const isWholeWine = ({ words }: Phrase): boolean =>
+    nameWords.some(isProper) &&
+    nameWords.some(({ term }) => term?.kind === 'grape') &&
+    isSpelledBy([...producerWords, ...nameWords], words);
 
   return lineWords.phrases.flatMap((phrase, phraseIndex) => {
     const words = phrase.words.filter(isSignificant);
@@ -40,54 +34,12 @@ function findNamingWords(comparison: Comparison): Word[] {
     const isExplained = words.some((word) =>
       isProper(word) ? sharedWords.has(word) : word.term?.kind === 'region',
     );
-    // A line opens with its name or its appellation.
-    if (phraseIndex === 0 && !isExplained) return words;
+    // A line opens with its name or its appellation, or with a label before a whole wine.
+    if (phraseIndex === 0 && !isExplained && !lineWords.phrases.slice(1).some(isWholeWine)) {
+      return words;
+    }
     return words.filter((_, index) => isShared(words[index - 1]) || isInsideName(words[index + 1]));
   });
-}
-
-function isSpelledBy(nameWords: Word[], words: Word[]): boolean {
-  const alignedWords = alignWords(nameWords, words);
-  return nameWords.filter(isSignificant).every((word) => alignedWords.has(word));
-}
-
-/** True if a grape, style or region that the drink lacks says more about it, and not otherwise. */
-function isAddedTerm(
-  term: Term,
-  { lineWords, features, nameWords, sharedWords }: Comparison,
-): boolean {
-  const { words } = lineWords;
-  // The name ends before the term: "Prima Pils German Pilsner", "Ventura Cava Penedès".
-  const startIndex = words.findIndex((word) => word.term === term);
-  const followsName =
-    (term.kind === 'region' || term.category === 'beer') &&
-    getWordTerms(nameWords).some(({ kind }) => kind === term.kind) &&
-    isSpelledBy(nameWords, words.slice(0, startIndex));
-  if (followsName) return true;
-  // "Cream" turns a logged "Ale" into another style.
-  const altersName = words.some((word) => word.term === term && sharedWords.has(word));
-  const knownAspects = features.filter(isDictionaryFeature).map(getAspect);
-  return !altersName && !knownAspects.includes(getAspect(term));
-}
-
-/** True for an extra word that adds information about the drink, without naming another. */
-function isAnnotation(word: Word, comparison: Comparison): boolean {
-  const { lineWords, nameWords } = comparison;
-  const { words, category } = lineWords;
-  if (OPTIONAL_WORDS.has(word.token)) return true;
-  if (word.term) return isAddedTerm(word.term, comparison);
-  const index = words.indexOf(word);
-  const followsStyle =
-    words.slice(0, index).findLast((other) => !isNumber(other))?.term?.kind === 'style';
-  if (!isNumber(word)) {
-    const isStateCode = word === words.at(-1) && STATE_CODES.has(word.token);
-    return (
-      isInitial(word) || isStateCode || (category === 'beer' && followsStyle && isTown(word, words))
-    );
-  }
-  // A bin number or a price. After a beer's name, it may be a strength class instead: Rochefort 8.
-  const isPriceLikely = category === 'wine' || followsStyle || nameWords.some(isNumber);
-  return index === 0 || (isPriceLikely && words.slice(index).every(isNumber));
 }
 
 function computeExtraWeight(comparison: Comparison): number {

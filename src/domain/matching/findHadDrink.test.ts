@@ -39,6 +39,8 @@ test.each([
   ['Peroni Nastro Azzurro', buildBeer('Peroni')],
   ['Corona', buildBeer('Corona Extra')],
   ['Talisker Aged 10 Years', buildSpirit('Talisker 10')],
+  ['Staff Pick, Cloudy Bay Sauvignon Blanc', CLOUDY_BAY],
+  ['Windy Cape Chenin Blanc, Western Cape', buildWine('Windy Cape Chenin Blanc')],
   ['山崎 12', buildSpirit('山崎 12')],
 ])('"%s" is the logged %j', (line, drink) => {
   expect(matchLine(line, [drink]).bucket).toBe('had');

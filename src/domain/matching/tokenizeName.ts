@@ -31,9 +31,8 @@ const ABBREVIATIONS = new Map([
  * "Mount", and "12 Year Old" and "12yr" as "12".
  */
 export function tokenizeName(name: string): string[] {
-  const text = name
-    .replace(POSSESSIVE_APOSTROPHE, '')
-    .replace(DOTTED_GRADE, (grade) => grade.replaceAll('.', ''));
-  const tokens = tokenizeText(DIGIT.test(text) ? text.replace(AGE_STATEMENT, '$1') : text);
-  return tokens.map((token) => ABBREVIATIONS.get(token) ?? token);
+  let text = name.replace(POSSESSIVE_APOSTROPHE, '');
+  if (text.includes('.')) text = text.replace(DOTTED_GRADE, (grade) => grade.replaceAll('.', ''));
+  if (DIGIT.test(text)) text = text.replace(AGE_STATEMENT, '$1');
+  return tokenizeText(text).map((token) => ABBREVIATIONS.get(token) ?? token);
 }

@@ -60,6 +60,7 @@ function isHeading(section: Section, index: number, sections: Section[]): boolea
   const isIntroduced = followers.every((row) => row.isProse && !hasPrice(row));
   if (isIntroduced && next && isMuchLarger(opener, next)) return true;
   if (firstFollower.hasMarker || opener.isOffTopic) return true;
+  if (opener.isGeneric && followers.filter(hasPrice).length > 1) return true;
   const peers = findPeers(opener, index, sections).filter((peer) => peer.followers.length > 0);
   return computeShare(peers, hasSeveralDrinks) >= MIN_HEADING_SHARE;
 }

@@ -100,3 +100,28 @@ test('a serving size beside a heading is not its price', () => {
 
   expect(parseTexts(lines)).toEqual(['Viña Alta', 'Casa Lume']);
 });
+
+test('a label that repeats before prices is not a drink', () => {
+  const names = ['Stone Hill Merlot', 'Kestrel Riesling', 'Red Gate Malbec'];
+  const lines = buildColumn(
+    names.map((name) => `${name}\t$30\tClub $24`),
+    { tabStops: [600, 750] },
+  );
+
+  expect(parseTextsAndPrices(lines)).toEqual(names.map((name) => [name, '$30 / $24']));
+});
+
+test('on a page with prices under names, a price stays in its own column', () => {
+  const lines = [
+    ...buildColumn(['Tide', '$7.50 / $28.00', 'Quay', '$8.50 / $32.00', 'Reef', '$5.50 / $20.00']),
+    ...buildColumn(['Oars', '$6.50 / $24.00', 'Mill', '$9.50 / $36.00'], { x: 600, top: 130 }),
+  ];
+
+  expect(parseTextsAndPrices(lines)).toContainEqual(['Oars', '$6.50 / $24.00']);
+});
+
+test('a number before a dash and a price stays in the name', () => {
+  const lines = buildColumn(['Glen Arran 10 - 13', 'Old Quay - 9', 'Kestrel - 11']);
+
+  expect(parseTextsAndPrices(lines)[0]).toEqual(['Glen Arran 10', '13']);
+});

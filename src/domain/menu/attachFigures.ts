@@ -1,4 +1,5 @@
 import { joinFrames } from '../recognizedPage';
+import { computeMedian, findMinimum } from './arrays';
 import {
   areAligned,
   compareBoxes,
@@ -10,9 +11,8 @@ import { findStrength, findVintage } from './figures';
 import { findNeighbors, findRightNeighbor } from './neighbors';
 import { splitBarePrice } from './price';
 import type { Fragment, PageFragments } from './readFragments';
-import { computeMedian, findMinimum } from './arrays';
-
 import { isLarger } from './typography';
+import { analyzeWording } from './wording';
 
 /** A figure and the nearest text in each direction. */
 interface Surroundings {
@@ -27,6 +27,7 @@ const MAX_PRICE_OFFSET = 0.9;
 const MAX_OFFSET_BELOW_TEXT = 2.5;
 const MAX_LEADING_GAP = 7;
 const MIN_NAME_TO_PRICE_WIDTH = 3;
+const MIN_STACKED_COUNT = 4;
 const MIN_BIN_COUNT = 2;
 const BIN_GAP_TOLERANCE = 1.5;
 const BIN_NUMBER = /^(?:#|\p{L})?\d{1,5}[.)]?$/u;
@@ -83,16 +84,28 @@ function measureMaxLeadingGap(surroundings: Surroundings[]): number {
   return gaps.length < MIN_BIN_COUNT ? -Infinity : BIN_GAP_TOLERANCE * (computeMedian(gaps) ?? 0);
 }
 
+/** True if the figure is aligned under a text, and not level with a text of the same column. */
+function isStacked({ figure, left, above }: Surroundings): boolean {
+  return (
+    above !== undefined && areAligned(above, figure) && !(left && overlapsHorizontally(left, above))
+  );
+}
+
+function isColumnHeader({ text, frame }: Fragment, figure: Fragment): boolean {
+  return (
+    frame.width < MIN_NAME_TO_PRICE_WIDTH * figure.frame.width ||
+    analyzeWording(text).isSectionTitle
+  );
+}
+
 /** A price belongs to the text on its left, unless it stands under a name in a later column. */
-function findOwner({ figure, left, right, above }: Surroundings): Fragment | undefined {
+function findOwner(surrounding: Surroundings): Fragment | undefined {
+  const { figure, left, right, above } = surrounding;
   // The first price of a list that prints prices before names stands under the list's heading.
-  if (!left && right && right.left - figure.right <= MAX_LEADING_GAP * figure.height)
-    return undefined;
-  if (!left || !above) return left ?? above;
-  const isColumnHeader = above.frame.width < MIN_NAME_TO_PRICE_WIDTH * figure.frame.width;
-  const isUnderName =
-    !above.price && !isColumnHeader && !isLarger(above, left) && areAligned(above, figure);
-  return isUnderName && !overlapsHorizontally(left, above) ? above : left;
+  const isLeading = right && right.left - figure.right <= MAX_LEADING_GAP * figure.height;
+  if (!left) return isLeading ? undefined : above;
+  if (!above || above.price || isLarger(above, left) || findVintage(figure.text)) return left;
+  return isStacked(surrounding) && !isColumnHeader(above, figure) ? above : left;
 }
 
 function addLeadingFigure(text: Fragment, figure: Fragment): Fragment {
@@ -125,15 +138,19 @@ function addTrailingFigure(text: Fragment, figure: Fragment): Fragment {
 export function attachFigures(fragments: PageFragments): Fragment[] {
   const surroundings = findSurroundings(fragments);
   const maxLeadingGap = measureMaxLeadingGap(surroundings);
+  const stackedFigures = surroundings.filter(isStacked);
+  const printsFiguresBelow =
+    stackedFigures.length >= Math.max(MIN_STACKED_COUNT, surroundings.length / 2);
   const updatedTexts = new Map<Fragment, Fragment>();
   const getUpdated = (text: Fragment): Fragment => updatedTexts.get(text) ?? text;
 
   surroundings.sort((first, second) => first.figure.left - second.figure.left);
   for (const surrounding of surroundings) {
-    const { figure, right } = surrounding;
+    const { figure, right, above } = surrounding;
     const isBin =
       right && BIN_NUMBER.test(figure.text) && right.left - figure.right <= maxLeadingGap;
-    const owner = isBin ? undefined : findOwner(surrounding);
+    const nearestOwner = isBin ? undefined : findOwner(surrounding);
+    const owner = printsFiguresBelow && isStacked(surrounding) ? above : nearestOwner;
     if (owner) updatedTexts.set(owner, addTrailingFigure(getUpdated(owner), figure));
     else if (right) updatedTexts.set(right, addLeadingFigure(getUpdated(right), figure));
   }

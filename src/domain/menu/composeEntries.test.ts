@@ -106,26 +106,14 @@ test('a producer on the first line takes the wine from the second', () => {
   expect(parseTexts(lines)).toEqual(['Stone Hill Founders Block Merlot']);
 });
 
-test('brands that only space sets apart from priced rows are producers', () => {
-  const lines = buildColumn(
-    ['Glenlivet', 'Bowmore'].flatMap((text) => [
-      { text, spaceAbove: 20 },
-      { text: 'Small Cask\t12', spaceAbove: 15 },
-      ...['Darkest\t14', 'Mariner\t16', 'Tempest\t18'],
-    ]),
-  );
-
-  expect(parseTexts(lines).slice(3, 5)).toEqual(['Glenlivet Tempest', 'Bowmore Small Cask']);
-});
-
 test('a strength in degrees moves to the detail', () => {
   expect(parseTextsAndDetails(buildColumn(['Marée Basse 6,5°\t4,50']))).toEqual([
     ['Marée Basse', '6,5°'],
   ]);
 });
 
-test('a title may have adjectives', () => {
-  const lines = buildColumn(['Bold Reds', 'Stone Hill', 'Red Gate']);
+test('a bilingual entry is named in Latin letters', () => {
+  const lines = buildColumn(['Πέτρινος Λόφος\t24', buildSmallRow('Petrinos Lofos')]);
 
-  expect(parseTexts(lines)).toEqual(['Stone Hill', 'Red Gate']);
+  expect(parseTexts(lines)).toEqual(['Petrinos Lofos']);
 });

@@ -1,57 +1,17 @@
 import { joinFrames } from '../recognizedPage';
-import { computeShare } from './arrays';
-import type { Row } from './buildRows';
+import type { Block } from './block';
 import type { Cell } from './describeCells';
 import { findStrength, findVintage } from './figures';
-import type { Block } from './block';
 import { joinDetail, type MenuEntry, type ParsedMenuPage } from './menuEntry';
 import { scopeHeadings, type Headings } from './scopeHeadings';
 import { selectDrinks } from './selectDrinks';
+import { selectNameCells } from './selectNameCells';
 import { splitBrandLists } from './splitBrandLists';
-import { haveSameTypography, isLarger, isMuchLarger } from './typography';
 import { endsInConnective } from './wording';
 
-/** A producer and a name. Further cells of a table are context. */
-const MAX_NAME_CELL_COUNT = 2;
-
-/** The share of first rows like "Pinot Noir" from which the second rows hold the names. */
-const MIN_GENERIC_SHARE = 0.3;
 const MIN_NAME_LENGTH = 3;
-/** "80% Merlot, 20% Cabernet Franc". */
-const BLEND = /%[^%]*%/;
 const DIETARY_MARK = / \((?:v|ve|vg|gf)\)/gi;
 const TRAILING_SEPARATOR = /[\s,;:(|•·©~–—-]{1,6}$/;
-
-function isOrigin({ isGeneric, hasTerm, hasGrape, hasStyle }: Row): boolean {
-  return isGeneric && hasTerm && !hasGrape && !hasStyle;
-}
-
-/** Returns the rows of `block` that spell the drink's name, in order. */
-function selectNameRows(block: Block, leadsWithTypes: boolean): Row[] {
-  const [firstRow, secondRow, thirdRow] = block.rows;
-  if (!secondRow || firstRow.description || secondRow.isProse || BLEND.test(secondRow.text))
-    return [firstRow];
-  const followsProducer =
-    (isMuchLarger(secondRow, firstRow) && !firstRow.isDated) ||
-    (!firstRow.hasTerm && secondRow.hasGrape && !secondRow.isGeneric);
-  if (followsProducer) return [firstRow, secondRow];
-  const completesName =
-    (secondRow.price !== undefined && !isOrigin(secondRow)) ||
-    (thirdRow !== undefined && isLarger(secondRow, thirdRow)) ||
-    (secondRow.isGeneric && secondRow.hasGrape && !firstRow.hasTerm);
-  const isWrapped =
-    endsInConnective(firstRow.text) || (completesName && haveSameTypography(firstRow, secondRow));
-  const startsWithType = firstRow.isGeneric || (leadsWithTypes && firstRow.hasTerm);
-  return isWrapped || (startsWithType && !secondRow.isGeneric) ? [firstRow, secondRow] : [firstRow];
-}
-
-function selectNameCells({ cells }: Row): Cell[] {
-  const ownCells = cells.filter((cell) => !cell.isGeneric && !cell.isProse);
-  const namingCells = ownCells.slice(0, MAX_NAME_CELL_COUNT);
-  return cells.filter(
-    (cell, index) => index === 0 || namingCells.includes(cell) || (cell.isGeneric && cell.hasGrape),
-  );
-}
 
 /** Splits "Resin · 9.1% · Double IPA" before its strength. */
 function splitAtStrength(text: string): { name: string; remainder?: string } {
@@ -120,9 +80,7 @@ function couldBeDrink(cell: Cell, indexInBlock: number): boolean {
 /** Writes one entry per block that is a drink, and lists the text that no entry's name includes. */
 export function composeEntries(blocks: Block[]): ParsedMenuPage {
   const drinks = selectDrinks(blocks);
-  const leadsWithTypes = computeShare(drinks, ({ rows }) => rows[0].isGeneric) >= MIN_GENERIC_SHARE;
-  const nameRows = drinks.flatMap((block) => selectNameRows(block, leadsWithTypes));
-  const nameCells = new Set(nameRows.flatMap(selectNameCells));
+  const nameCells = selectNameCells(drinks);
   const entries = scopeHeadings(blocks, new Set(drinks)).map(({ block, headings }) =>
     composeEntry(block, headings, nameCells),
   );

@@ -3,9 +3,16 @@ import type { OpenerRole } from './assignRoles';
 import { getLastRow, MAX_BLOCK_ROW_COUNT, type Block } from './block';
 import { overlapsHorizontally } from './box';
 import type { OrderedRow } from './orderRows';
-import { hasPrice, isNearerPrevious, isWiderPitch, recursEveryFewRows } from './rowPatterns';
+import { startsInLowercase } from './prose';
+import {
+  hasPrice,
+  isNearerPrevious,
+  isWiderPitch,
+  namesWine,
+  recursEveryFewRows,
+} from './rowPatterns';
 import { haveSameTypography, isLarger, isMoreProminent } from './typography';
-import { endsInConnective, startsInLowercase } from './wording';
+import { endsInConnective } from './wording';
 
 /** A row, and the block above it that it may continue. */
 interface Candidate {
@@ -72,7 +79,7 @@ function continuesWithPrice(candidate: Candidate): boolean {
   const { row, block, nearbyRows } = candidate;
   const [firstRow] = block.rows;
   if (firstRow.isProse) return false;
-  if (hasPrice(block)) return row.isProse && isTightlySpaced(candidate);
+  if (hasPrice(block)) return (row.isProse || row.isGeneric) && isTightlySpaced(candidate);
   if (block.role === 'name' || row.isProse || isInMarkedEntry(candidate)) return true;
   if (row.hasStrength === firstRow.hasStrength && repeatsDate(candidate)) return false;
   return (
@@ -109,7 +116,9 @@ function continuesWithoutPrice(candidate: Candidate): boolean {
   if (repeatsDate(candidate)) return false;
   if (isTightlySpaced(candidate)) return true;
   if (getLastRow(block).isProse) return continuesAfterProse(candidate);
-  if (isInMarkedEntry(candidate) || isLarger(block.rows[0], row)) return true;
+  if (isInMarkedEntry(candidate)) return true;
+  if (!hasPrice(block) && namesWine(block.rows[0]) && namesWine(row)) return false;
+  if (isLarger(block.rows[0], row)) return true;
   if (hasPrice(block)) return continuesAfterPrice(candidate);
   if (endsInConnective(getLastRow(block).text)) return true;
   if (block.role === 'name') return keepsLineSpacing(candidate);

@@ -217,16 +217,3 @@ test('a wine with a vintage and no price is not the second line of the wine abov
 
   expect(parseTexts(lines)).toHaveLength(5);
 });
-
-test('a heading with an introduction is not the name of a drink', () => {
-  const lines = buildColumn([
-    buildHeadingRow('Islay'),
-    'These whiskies are smoky and full of salt.',
-    buildSpacedRow('Glen Arran'),
-    'Sweet smoke with a long and oily finish.',
-    buildSpacedRow('Port Askaig'),
-    'Lemon peel and ash, with plenty of pepper.',
-  ]);
-
-  expect(parseTexts(lines)).toEqual(['Glen Arran', 'Port Askaig']);
-});

@@ -63,6 +63,7 @@ function labelRows(rows: OrderedRow[]): LabelledRow[] {
     const startLabel = role === 'heading' ? 'heading' : 'start';
     const label = isContinuation ? 'continuation' : startLabel;
     appendRow(blocks, { ...row, role, label });
+    // The later passes compare the measured pitches.
     return { ...row, ...rows[index], role, label };
   });
 }

@@ -8,15 +8,16 @@ function parseWords(words: string): ReadonlySet<string> {
 export const SECTION_WORDS = parseWords(`
   menu list selection selections specials featured cellar other drinks beverages cocktails
   wine wines reds whites beer beers ales lagers spirits local domestic domestics import imports
-  imported international varietals blends aperitifs digestifs flights shots rotating pouring
+  imported international varietals blends aperitifs digestifs liqueurs flights shots rotating pouring currently
   craft crafts guest seasonal seasonals pours
   draft drafts draught tap taps taplist keg cans canned bottle bottles bottled glass glasses
-  abv bin name origin price producer region country size style type
+  abv age bin name origin price producer region country size style type description expression
   carte boissons vins bieres pression verre bouteilles alcools spiritueux
   carta bebidas vinos cervezas copa copas aperitivos digestivos destilados
-  lista bevande vini birre calice bicchiere aperitivi digestivi distillati vinhos cervejas
+  lista bevande vini birre calice bicchiere aperitivi digestivi distillati mescita vinhos cervejas
   karte getranke getrankekarte weinkarte bierkarte weine offene flaschenweine biere fass
   fassbiere flaschen flaschenbiere spirituosen schnapse wijnen wijnkaart bieren bierkaart dranken
+  viner drycker
 `);
 
 /** Words for what the journal has no category for: hot drinks, soft drinks and food. */
@@ -25,7 +26,7 @@ export const OFF_TOPIC_WORDS = parseWords(`
   decaf tea teas chai matcha chamomile peppermint rooibos earl infusion infusions hot
   soft softs soda sodas juice juices water waters mineral minerals smoothie smoothies milkshake
   milkshakes shakes mixers lemonade tonic cola coca coke pepsi sprite fanta orangina schweppes
-  7up pellegrino evian vittel badoit kombucha
+  lassi 7up pellegrino evian vittel badoit kombucha
   food kitchen breakfast brunch snacks bites nibbles appetizers starters mains plates sides
   desserts puddings salad salads soup soups sandwich sandwiches burger burgers cheeseburger pizza
   pizzas pasta risotto tapas tacos nachos wings fries chips olives nuts bread toast pretzel cheese
@@ -37,6 +38,7 @@ export const OFF_TOPIC_WORDS = parseWords(`
   fromage fromages jambon saucisson poulet frites salade salades tarte
   refresco refrescos infusiones zumo zumos agua aguas leche postres raciones entrantes ensalada
   ensaladas queso quesos jamon patatas croquetas tortilla sumo sumos refrigerantes petiscos
+  picar compartir aceitunas anchoas boquerones calamares gambas pulpo carnes pescados pollo
   caffe caffetteria analcolici bibite acqua succo succhi spremuta aranciata antipasti primi secondi
   contorni dolci insalata formaggi salumi prosciutto bruschetta burrata tagliere
   kaffee milchkaffee tee schokolade heissgetranke warme alkoholfreie saft safte apfelsaft
@@ -83,3 +85,7 @@ export const TASTING_WORDS = parseWords(`
   mango melon oak peach pear peat pepper pine pineapple plum raspberry smoke spice spices strawberry
   tobacco toffee vanilla violet
 `);
+
+export function countTokens(tokens: string[], words: ReadonlySet<string>): number {
+  return tokens.filter((token) => words.has(token)).length;
+}

@@ -1,5 +1,5 @@
 /** An opener is a row that leads the rows below it, as their heading or as their drink's name. */
-import { computeMedian, holdsForMost } from './arrays';
+import { computeMedian, holdsForMost, splitWhere } from './arrays';
 import { areAligned } from './box';
 import type { OrderedRow } from './orderRows';
 import {
@@ -8,9 +8,11 @@ import {
   isNearerNext,
   isNearerPrevious,
   isWiderPitch,
+  namesWine,
   recursEveryFewRows,
 } from './rowPatterns';
 import { haveSameTypography, isLarger, isMoreProminent } from './typography';
+import { endsInConnective } from './wording';
 
 interface RowContext {
   row: OrderedRow;
@@ -25,6 +27,7 @@ interface RowContext {
 }
 
 const MAX_GROUP_ROW_COUNT = 3;
+const MIN_FLIGHT_SIZE = 3;
 
 export function getRowContext(row: OrderedRow, index: number, rows: OrderedRow[]): RowContext {
   return {
@@ -50,12 +53,31 @@ function isSecondLine({ previous, row }: RowContext): boolean {
   );
 }
 
+/** True for a title with one price for the drinks under it: "Cans $4", or a tasting flight. */
+function headsUnpricedDrinks({ row, next, afterNext, nearbyRows }: RowContext): boolean {
+  if (!next || !isUnpricedName(next)) return false;
+  if (row.isSectionTitle || (row.isGeneric && next.hasBrand && afterNext?.hasBrand))
+    return isUnpricedName(afterNext);
+  const [followers = []] = splitWhere(
+    nearbyRows.slice(nearbyRows.indexOf(next)),
+    (_previous, other) => hasPrice(other) || !isLarger(row, other),
+  );
+  const drinks = followers.filter(
+    (other) =>
+      isUnpricedName(other) &&
+      other.hasDrinkTerm &&
+      !endsInConnective(other.text) &&
+      haveSameTypography(other, next),
+  );
+  return drinks.length >= MIN_FLIGHT_SIZE;
+}
+
 /** True if the row's words make it a heading: "On Tap", "Cans $4", "Rioja" above priced names. */
 export function isTitle(context: RowContext): boolean {
   const { row, next, afterNext } = context;
   if (row.hasMarker || row.isProse || row.isDated || row.isField || isSecondLine(context))
     return false;
-  if (hasPrice(row)) return row.isSectionTitle && isUnpricedName(next) && isUnpricedName(afterNext);
+  if (hasPrice(row)) return headsUnpricedDrinks(context);
   if (row.isSectionTitle) return true;
   if (row.text.endsWith(':')) return hasPrice(next) || next?.isProse === true;
   return (row.isGeneric || row.isOffTopic) && hasPrice(next) && hasPrice(afterNext);
@@ -75,7 +97,7 @@ function resemblesPricedRows({ previous, row, nearbyRows }: RowContext): boolean
 
 /** True if the row's type ranks it above the next. Capitals need more evidence: "PBR" is a name. */
 function outranksNext({ row, next, nearbyRows }: RowContext): boolean {
-  if (!next) return false;
+  if (!next || (namesWine(row) && namesWine(next))) return false;
   if (isLarger(row, next)) return true;
   return (
     isMoreProminent(row, next) &&

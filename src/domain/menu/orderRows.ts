@@ -1,4 +1,4 @@
-import { findMinimum, splitWhere } from './arrays';
+import { findMinimum, holdsForMost, splitWhere } from './arrays';
 import { compareBoxes, getCenterX, measureVerticalOffset, sharesBaseline } from './box';
 import type { Row } from './buildRows';
 import { findNeighbors } from './neighbors';
@@ -16,6 +16,7 @@ const MAX_SIDE_BY_SIDE_OFFSET = 1.5;
 const MAX_SPLIT_DEPTH = 6;
 /** One pair of rows side by side is a note in the margin, not a second column. */
 const MIN_PAIR_COUNT = 2;
+const MIN_ROWS_PER_HEADING = 3;
 
 /** Maps each row that has another beside it on the right to the nearest such row. */
 function pairAdjacentRows(rows: Row[]): Map<Row, Row> {
@@ -48,6 +49,22 @@ function findGutter(pairs: Map<Row, Row>): number | undefined {
   return gutter;
 }
 
+/** True if `rows` are only the headings of `otherRows`, set in the margin or centered on the page. */
+function areHeadingsOf(rows: Row[], otherRows: Row[]): boolean {
+  return (
+    MIN_ROWS_PER_HEADING * rows.length <= otherRows.length &&
+    rows.every((row) => !row.price) &&
+    holdsForMost(rows, (row) => row.isGeneric)
+  );
+}
+
+/** Sorts each of `headings` before the row that it stands beside. */
+function raiseHeadings(rows: Row[], headings: Row[]): Row[] {
+  const headingSet = new Set(headings);
+  const getY = (row: Row): number => row.centerY - (headingSet.has(row) ? row.height : 0);
+  return [...rows].sort((first, second) => getY(first) - getY(second));
+}
+
 /** `rows` are sorted from top to bottom. A row across the gutter divides the page into bands. */
 function sortByColumn(rows: Row[], depth: number): Row[] {
   const pairs = pairAdjacentRows(rows);
@@ -61,6 +78,8 @@ function sortByColumn(rows: Row[], depth: number): Row[] {
     if (!band.some((row) => pairedRows.has(row))) return band;
     const leftRows = band.filter((row) => getCenterX(row) < gutter);
     const rightRows = band.filter((row) => getCenterX(row) >= gutter);
+    if (areHeadingsOf(leftRows, rightRows)) return raiseHeadings(band, leftRows);
+    if (areHeadingsOf(rightRows, leftRows)) return band;
     return [...sortByColumn(leftRows, depth + 1), ...sortByColumn(rightRows, depth + 1)];
   });
 }

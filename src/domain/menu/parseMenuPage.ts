@@ -1,4 +1,5 @@
 import type { RecognizedPage } from '../recognizedPage';
+import { addColumnUnits } from './addColumnUnits';
 import { attachFigures } from './attachFigures';
 import { buildRows } from './buildRows';
 import { composeEntries } from './composeEntries';
@@ -11,23 +12,25 @@ import { parseShelf } from './parseShelf';
 import { prepareLines } from './prepareLines';
 import { readFragments } from './readFragments';
 import { splitInlineNumbers } from './splitInlineNumbers';
+import { splitPricedLists } from './splitPricedLists';
 import { straightenLines } from './straightenLines';
 
 export type { MenuEntry, ParsedMenuPage } from './menuEntry';
 
 /**
  * Groups the OCR lines of a menu or a shelf into one entry per drink; see docs/menu-parsing.md.
- * A line with fewer than three letters is dropped unless `isKnownDrinkName` accepts it: "1664".
+ * A line with fewer than three letters is dropped unless it is a brand or `isKnownDrinkName` accepts it.
  */
 export function parseMenuPage(
   page: RecognizedPage,
   isKnownDrinkName: (text: string) => boolean = () => false,
 ): ParsedMenuPage {
-  const fragments = readFragments(straightenLines(prepareLines(page.lines)), isKnownDrinkName);
+  const lines = addColumnUnits(straightenLines(prepareLines(page.lines)));
+  const fragments = readFragments(lines, isKnownDrinkName);
   const shelfLabels = findShelfLabels(fragments);
   if (shelfLabels) return parseShelf(shelfLabels);
 
   const texts = splitInlineNumbers(attachFigures(fragments));
-  const rows = orderRows(buildRows(describeCells(texts)));
+  const rows = splitPricedLists(orderRows(buildRows(describeCells(texts))));
   return composeEntries(groupRows(rows));
 }

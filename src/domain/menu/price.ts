@@ -8,13 +8,16 @@ export interface PricedText {
 }
 
 /** A `number` is a price only in context; an `amount` is one by its form. */
-type WordKind = 'amount' | 'number' | 'currency' | 'serving' | 'leader' | 'separator' | 'text';
+type WordKind =
+  'amount' | 'number' | 'currency' | 'serving' | 'leader' | 'dash' | 'separator' | 'text';
 
 const LEADER = '…';
 const LEADER_RUN = /(?:[.·_…] ?){3,}|…|[-–—]{2,}|\t/g;
 const CURRENCY = /[$£€¥₹₩]|(?:eur|usd|gbp|chf|kr|zł|kč)\.?$|[.,][-–]$/gi;
 const SEPARATOR = /^[-–—/|•·~:]$/;
-const NUMBER = /^[1-9]\d{0,3}(?:[.,]\d|,\d{3})?[+*]?$/;
+/** A dash stands between a name and its price more often than between prices: "Oban 14 - 18". */
+const DASH = /^[-–—~:]$/;
+const NUMBER = /^[1-9]\d{0,3}(?:[.,]\d|[.,]\d{3})?[+*]?$/;
 const DECIMAL = /^\d{1,4}[.,]\d\d[+*]?$/;
 const SIGNED_AMOUNT = /^(?:[$£€]\d{1,4}(?:[.,]\d\d)?|\d{1,4}(?:[.,]\d\d)?€)$/;
 const STRENGTH_LABEL = /^(?:abv|alc|ibu)[.:]?$/i;
@@ -37,7 +40,7 @@ function isAmountList(parts: string[]): boolean {
 function classifyWord(word: string): WordKind {
   if (word.length > MAX_WORD_LENGTH) return 'text';
   if (word === LEADER) return 'leader';
-  if (SEPARATOR.test(word)) return 'separator';
+  if (SEPARATOR.test(word)) return DASH.test(word) ? 'dash' : 'separator';
   if (isServing(word)) return 'serving';
   const value = word.replace(CURRENCY, '');
   if (value === '') return 'currency';

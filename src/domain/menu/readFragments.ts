@@ -1,11 +1,11 @@
-import { findTermsInText } from '../dictionary/findTerms';
 import { joinFrames } from '../recognizedPage';
+import { computeMedian } from './arrays';
 import { areAligned, measureVerticalOffset } from './box';
 import { isServing } from './figures';
 import { chainBaselines } from './neighbors';
 import { splitPrice } from './price';
-import { computeMedian } from './arrays';
 import type { StraightLine } from './straightenLines';
+import { analyzeWording } from './wording';
 
 /** A run of text on one line of the page, with the figures that belong to it. */
 export interface Fragment extends StraightLine {
@@ -33,18 +33,20 @@ const MAX_WORD_GAP = 0.7;
 const MAX_WIDE_WORD_GAP = 1.3;
 const MAX_BRIDGED_GAP = 8;
 const MAX_BRIDGE_OFFSET = 2;
+const MIN_LABEL_COUNT = 3;
+const MIN_LABEL_SHARE = 0.25;
 const LETTER = /\p{L}/gu;
 const FIGURE_WORD = /^\W{0,2}(?:\d|(?:abv|ibus?|n\.?v|eur|usd|chf)\b)/i;
+const SIZED_SERVING = /\d ?(?:[o0]z|[mc]l)\.? (?:draft|draught|can|pour|snifter|tulip)\b/gi;
 /** OCR reads some bullets as other signs. */
 const BULLET = /^(?:[•▪●■►] ?|[*©>] )/;
 
 function countLetters(text: string): number {
-  const words = text.split(' ').filter((word) => !FIGURE_WORD.test(word) && !isServing(word));
+  const words = text
+    .replace(SIZED_SERVING, '')
+    .split(' ')
+    .filter((word) => !FIGURE_WORD.test(word) && !isServing(word));
   return words.join('').match(LETTER)?.length ?? 0;
-}
-
-function isBrandName(text: string): boolean {
-  return findTermsInText(text).some(({ kind }) => kind === 'brand');
 }
 
 /**
@@ -75,6 +77,19 @@ function joinPieces(left: Fragment, right: Fragment): Fragment {
   };
 }
 
+/** Returns the texts that only say what a price is for, as their repetition shows: "Club $25". */
+function findPriceLabels(texts: Fragment[]): Set<Fragment> {
+  const pricedTexts = texts.filter(({ price }) => price !== undefined);
+  const counts = new Map<string, number>();
+  for (const { text } of pricedTexts) counts.set(text, (counts.get(text) ?? 0) + 1);
+  const minCount = Math.max(MIN_LABEL_COUNT, MIN_LABEL_SHARE * pricedTexts.length);
+  return new Set(
+    pricedTexts.filter(
+      ({ text }) => (counts.get(text) ?? 0) >= minCount && !analyzeWording(text).hasTerm,
+    ),
+  );
+}
+
 /** Separates text from figures, drops OCR noise, and rejoins the lines that OCR broke. */
 export function readFragments(
   lines: StraightLine[],
@@ -89,13 +104,17 @@ export function readFragments(
     const fragment = { ...line, text, price };
     if (
       countLetters(text) >= MIN_LETTER_COUNT ||
-      (text !== '' && (isBrandName(text) || isKnownDrinkName(text)))
+      (text !== '' && (analyzeWording(text).hasBrand || isKnownDrinkName(text)))
     ) {
       texts.push({ ...fragment, hasMarker: BULLET.test(line.text) });
     } else if (/\d|\bN\.?V\b/.test(line.text)) {
       figures.push(fragment);
     }
   }
-  const wholeLines = chainBaselines(texts, isBrokenLine).map((pieces) => pieces.reduce(joinPieces));
-  return { texts: wholeLines, figures };
+  const priceLabels = findPriceLabels(texts);
+  const pieces = texts.filter((text) => !priceLabels.has(text));
+  return {
+    texts: chainBaselines(pieces, isBrokenLine).map((chain) => chain.reduce(joinPieces)),
+    figures: [...figures, ...priceLabels],
+  };
 }

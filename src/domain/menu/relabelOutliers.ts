@@ -15,8 +15,8 @@ const MIN_PEER_COUNT = 3;
 const MIN_MAJORITY_SHARE = 0.66;
 
 function listTraits(row: LabelledRow): boolean[] {
-  const { isDated, isProse, isSectionTitle, isOffTopic, hasMarker = false } = row;
-  return [hasPrice(row), isDated, isProse, isSectionTitle, isOffTopic, hasMarker];
+  const { isDated, isProse, isSectionTitle, isOffTopic, isField, hasMarker = false } = row;
+  return [hasPrice(row), isDated, isProse, isSectionTitle, isOffTopic, isField, hasMarker];
 }
 
 function pairRow(row: LabelledRow, index: number, rows: LabelledRow[]): RowPair {

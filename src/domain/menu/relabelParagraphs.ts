@@ -2,12 +2,15 @@ import { computeMedian, computeShare, holdsForMost, sliceWindow, splitWhere } fr
 import { MAX_BLOCK_ROW_COUNT, type LabelledRow } from './block';
 import { findNearbyRows, hasPrice, MIN_PITCH_RATIO } from './rowPatterns';
 import { haveSameTypography } from './typography';
+import { endsInConnective } from './wording';
 
 /** Several rows with space around them, and with the figures of one drink. */
 type Paragraph = LabelledRow[];
 
 /** The share of nearby rows that must be in paragraphs. */
 const MIN_PARAGRAPH_SHARE = 0.6;
+/** Lower than `MIN_PITCH_RATIO`, because many paragraphs must agree. */
+const MIN_OUTER_PITCH_RATIO = 1.1;
 const MIN_PARAGRAPH_COUNT = 3;
 const MAX_EXTRA_ROW_COUNT = 2;
 const PARAGRAPH_WINDOW_RADIUS = 6;
@@ -16,10 +19,13 @@ function measureInnerPitch(rows: LabelledRow[]): number {
   return Math.max(...rows.slice(1).map((row) => row.pitchAbove));
 }
 
-/** True if `rows` are several, with one price or, without any, one vintage or strength. */
+/** True if `rows` are a name and more, with one price or, without any, one strength or vintage. */
 function describeOneDrink(rows: LabelledRow[]): boolean {
-  const count = rows.filter(hasPrice).length || rows.filter((row) => row.isDated).length;
-  return rows.length > 1 && count === 1 && !rows.slice(1).some((row) => row.hasMarker);
+  const count =
+    rows.filter(hasPrice).length ||
+    rows.filter((row) => row.hasStrength).length ||
+    rows.filter((row) => row.isDated).length;
+  return rows.length > 1 && count === 1 && !rows[0]?.isProse;
 }
 
 /** Returns the rows from `startIndex` up to the next one with about as much space above it. */
@@ -27,7 +33,7 @@ function readSpacedRun(rows: LabelledRow[], startIndex: number): LabelledRow[] {
   const outerPitch = rows[startIndex]?.pitchAbove ?? 0;
   const [run = []] = splitWhere(
     rows.slice(startIndex, startIndex + MAX_BLOCK_ROW_COUNT),
-    (_previous, row) => MIN_PITCH_RATIO * row.pitchAbove >= outerPitch,
+    (_previous, row) => MIN_OUTER_PITCH_RATIO * row.pitchAbove >= outerPitch,
   );
   return run;
 }
@@ -49,12 +55,16 @@ function sampleParagraphs(rows: LabelledRow[]): Paragraph[] {
 function findParagraphs(rows: LabelledRow[]): Paragraph[] {
   const samples = sampleParagraphs(rows);
   if (samples.length < MIN_PARAGRAPH_COUNT) return [];
-  const maxPitch = MIN_PITCH_RATIO * (computeMedian(samples.map(measureInnerPitch)) ?? 0);
+  const innerPitch = computeMedian(samples.map(measureInnerPitch)) ?? 0;
+  const outerPitch = computeMedian(samples.map(([first]) => first?.pitchAbove ?? 0)) ?? 0;
+  const maxPitch = Math.min(MIN_PITCH_RATIO * innerPitch, (innerPitch + outerPitch) / 2);
   const maxRowCount =
     MAX_EXTRA_ROW_COUNT + (computeMedian(samples.map(({ length }) => length)) ?? 0);
-  return splitWhere(rows, (_previous, row) => row.pitchAbove > maxPitch).filter(
-    (run) => run.length <= maxRowCount && describeOneDrink(run),
-  );
+  return splitWhere(
+    rows,
+    (previous, row) =>
+      row.pitchAbove > maxPitch && (previous.isProse || !endsInConnective(previous.text)),
+  ).filter((run) => run.length <= maxRowCount && describeOneDrink(run));
 }
 
 /** Bin numbers and bullets show where a drink starts more reliably than space does. */
@@ -69,6 +79,8 @@ function isSetInParagraphs(rows: LabelledRow[], paragraphRows: Set<LabelledRow>)
 function skipHeading(paragraph: Paragraph, peers: Paragraph[]): Paragraph {
   const [row, ...otherRows] = paragraph;
   if (row?.label !== 'heading') return paragraph;
+  // The one price is that of a whole section.
+  if (hasPrice(row)) return [];
   const startsAlike = ([first = row, ...rest]: Paragraph): boolean =>
     haveSameTypography(first, row) && (!row.isGeneric || rest.length >= otherRows.length);
   return holdsForMost(peers, startsAlike) ? paragraph : skipHeading(otherRows, peers);

@@ -1,5 +1,6 @@
 import { computeShare, sliceWindow } from './arrays';
 import type { OrderedRow } from './orderRows';
+import type { Wording } from './wording';
 
 const ROW_WINDOW_RADIUS = 12;
 /** Smaller differences between two pitches are within the error of OCR frames. */
@@ -23,6 +24,11 @@ export function isNearerPrevious(row: OrderedRow): boolean {
 
 export function hasPrice(item: { price?: string } | undefined): boolean {
   return item?.price !== undefined;
+}
+
+/** True for a row that is a whole wine, with a name and a grape: "Stone Hill Merlot". */
+export function namesWine(row: Wording): boolean {
+  return row.hasGrape && !row.isGeneric && !row.isProse;
 }
 
 /** Returns `rows[index]` and the rows around it in reading order. */

@@ -1,6 +1,6 @@
+import type { Block } from './block';
 import type { Row } from './buildRows';
 import type { Cell } from './describeCells';
-import type { Block } from './block';
 import { isMoreProminent } from './typography';
 
 export interface Headings {

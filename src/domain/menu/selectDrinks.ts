@@ -1,6 +1,6 @@
 import { holdsForMost, sliceWindow } from './arrays';
-import { areAligned } from './box';
 import type { Block } from './block';
+import { areAligned } from './box';
 import { dropOffTopicBlocks } from './dropOffTopicBlocks';
 import { hasPrice } from './rowPatterns';
 import { haveSameSize, haveSameTypography } from './typography';

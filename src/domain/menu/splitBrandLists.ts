@@ -2,9 +2,9 @@ import { findTerms, findTermsInText } from '../dictionary/findTerms';
 import type { Term } from '../dictionary/term';
 import { tokenizeText } from '../text';
 import type { MenuEntry } from './menuEntry';
-import { startsInLowercase } from './wording';
+import { startsInLowercase } from './prose';
 
-const LIST_SEPARATOR = /[,;] | [•·/] /;
+const LIST_SEPARATOR = /[,;] | [•·*|/] /;
 /** Two brands may be one drink and its producer: "Fat Tire, New Belgium". */
 const MIN_BRAND_COUNT = 3;
 const MIN_SPIRIT_LIST_COUNT = 3;

@@ -10,6 +10,8 @@ const MIN_PATTERN_COUNT = 3;
 /** Low enough for entries of four lines. */
 const MIN_PATTERN_SHARE = 0.2;
 const MIN_SECOND_PRICE_SHARE = 0.6;
+/** Low enough for a page with three price columns. */
+const MIN_COLUMN_SHARE = 0.3;
 const COMMON_AGE = /^(?:8|10|12|14|15|16|17|18|21|25|30)$/;
 /** "12. lager" or "#12 Lager", but not "12 oz" or "12 Year". */
 const LEADING_NUMBER =
@@ -27,10 +29,13 @@ function mayBeInName({ text, price = '' }: PricedText): boolean {
 
 /** `splits` are those of the fragments that end in a bare number and have no other price. */
 function usesBarePrices(splits: PricedText[], fragments: Fragment[]): boolean {
-  const pricedCount = splits.length + fragments.filter(hasPrice).length;
-  if (pricedCount < Math.max(MIN_PATTERN_COUNT, MIN_PATTERN_SHARE * fragments.length)) return false;
-  const minCertainCount = splits.length > fragments.length / 2 ? 1 : MIN_PATTERN_COUNT;
-  return splits.filter((split) => !mayBeInName(split)).length >= minCertainCount;
+  const otherCount = fragments.filter(hasPrice).length;
+  const minCount = Math.max(MIN_PATTERN_COUNT, MIN_PATTERN_SHARE * fragments.length);
+  if (splits.length + otherCount < minCount) return false;
+  const certainCount = splits.filter((split) => !mayBeInName(split)).length;
+  // Whiskies end in ages on a page that prints its prices in another way.
+  if (otherCount >= splits.length && certainCount <= splits.length / 2) return false;
+  return certainCount >= (splits.length > fragments.length / 2 ? 1 : MIN_PATTERN_COUNT);
 }
 
 /** True if most of `splits` still end in a number: the glass price in "Merlot 12 44". */
@@ -48,11 +53,9 @@ function splitSecondPrice(split: PricedText): PricedText {
 }
 
 function endsInPriceColumn(fragment: Fragment, neighbors: Fragment[]): boolean {
-  return neighbors
-    .filter(hasPrice)
-    .some(
-      (other) => Math.abs((other.figuresRight ?? other.right) - fragment.right) < fragment.height,
-    );
+  const endsLevel = (other: Fragment): boolean =>
+    Math.abs((other.figuresRight ?? other.right) - fragment.right) < fragment.height;
+  return computeShare(neighbors.filter(hasPrice), endsLevel) >= MIN_COLUMN_SHARE;
 }
 
 /** A bare number is a price if the page prints prices that way, or if it is in a price column. */

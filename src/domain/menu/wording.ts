@@ -1,17 +1,17 @@
 import { findTerms } from '../dictionary/findTerms';
 import type { Term } from '../dictionary/term';
 import { tokenizeText } from '../text';
-import { computeShare } from './arrays';
 import { isServing } from './figures';
 import {
   CONNECTIVES,
+  countTokens,
   FIELD_WORDS,
   NOTICE_WORDS,
   OFF_TOPIC_WORDS,
   SECTION_WORDS,
-  SENTENCE_WORDS,
   TASTING_WORDS,
 } from './menuWords';
+import { listsFlavors, readsAsProse, startsInLowercase } from './prose';
 
 /** What a line's words say about its role, apart from where it stands on the page. */
 export interface Wording {
@@ -39,65 +39,19 @@ export interface Wording {
 }
 
 const MIN_NAME_TOKEN_LENGTH = 3;
-const MIN_PROSE_WORD_COUNT = 4;
-const MIN_UNCASED_PROSE_WORD_COUNT = 6;
-/** Counts `SENTENCE_WORDS`, `TASTING_WORDS` and a final period. */
-const MIN_SENTENCE_SIGN_COUNT = 3;
-const MIN_TASTING_WORD_COUNT = 3;
 const NOTICE_FORMS = [
   /\w\.(?:com|net|org|co\.uk)\b|@[a-z]{4}/i, // A web or mail address
   /\d ?(?:[ap]m)? ?[-–] ?[\d:.]{1,5} ?[ap]m\b/i, // Opening hours
   /^(?:page|seite|p[aá]gina|(?:mon|tues|wednes|thurs|fri|satur|sun)day,?)(?:$| \d)/i,
 ];
-/** "Crisp and refreshing". */
-const ADJECTIVE_PAIR = /^\p{L}+ (?:and|&) \p{Ll}+\.?$/u;
+const ALCOHOL_FREE = /^(?:non|sin|sans|senza|sem)[ -]alco|^alkoholfr/i;
 const FIELD_LABEL = /^\p{L}{3,}(?: \p{L}+)?: \p{L}/u;
-const LONG_WORD = /\p{L}[\p{L}'’-]{3,}/gu;
 const DESCRIPTION_SEPARATOR = / [-–—|] /;
-const LOWERCASE_START = /^\p{Ll}/u;
-
-export function startsInLowercase(text: string): boolean {
-  return LOWERCASE_START.test(text);
-}
 
 /** True if `text` stops in mid-phrase, so that the next line must continue it. */
 export function endsInConnective(text: string): boolean {
   const lastWord = text.slice(text.lastIndexOf(' ') + 1).toLowerCase();
   return /[,&]$/.test(text) || CONNECTIVES.has(lastWord);
-}
-
-function countTokens(tokens: string[], words: ReadonlySet<string>): number {
-  return tokens.filter((token) => words.has(token)).length;
-}
-
-function readsAsProse(text: string, ownTokens: string[], isPageCased: boolean): boolean {
-  const ownTokenSet = new Set(ownTokens);
-  const longWords = text.match(LONG_WORD) ?? [];
-  const lowercaseCount = longWords.filter(
-    (word) => startsInLowercase(word) && tokenizeText(word).some((token) => ownTokenSet.has(token)),
-  ).length;
-  const capitalizedCount = longWords.filter((word) => !startsInLowercase(word)).length;
-  const wordCount = text.split(' ').length;
-  const sentenceWordCount = countTokens(ownTokens, SENTENCE_WORDS);
-
-  const hasCaseEvidence = isPageCased && text !== text.toUpperCase();
-  if (hasCaseEvidence && startsInLowercase(text) && text.endsWith('.')) return true;
-  if (hasCaseEvidence && lowercaseCount === 0) return false;
-  // The first word of a sentence is capitalized too.
-  if (hasCaseEvidence && lowercaseCount >= capitalizedCount - 1) {
-    const isLongEnough = wordCount >= MIN_PROSE_WORD_COUNT || startsInLowercase(text);
-    if (lowercaseCount > 1 ? isLongEnough : ADJECTIVE_PAIR.test(text)) return true;
-  }
-  const sentenceSignCount =
-    sentenceWordCount + countTokens(ownTokens, TASTING_WORDS) + (text.endsWith('.') ? 1 : 0);
-  const isSentenceLength = text.endsWith('.') || wordCount >= MIN_UNCASED_PROSE_WORD_COUNT;
-  return sentenceWordCount > 0 && isSentenceLength && sentenceSignCount >= MIN_SENTENCE_SIGN_COUNT;
-}
-
-/** True for "Cherry, Leather, Violet", in any case. */
-function listsFlavors(nameTokens: string[]): boolean {
-  const count = countTokens(nameTokens, TASTING_WORDS);
-  return count >= MIN_TASTING_WORD_COUNT && count > nameTokens.length / 2;
 }
 
 function isDrinkTerm({ kind, category, isGeneric }: Term): boolean {
@@ -125,6 +79,7 @@ export function analyzeWording(text: string, isPageCased = true): Wording {
   const nameTokens = ownTokens.filter(isNameToken);
   const isGeneric = nameTokens.length === 0;
   const hasSectionWord = tokens.some((token) => SECTION_WORDS.has(token));
+  const offTopicCount = countTokens(nameTokens, OFF_TOPIC_WORDS);
   const hasDrinkTerm = matches.some(({ term }) => isDrinkTerm(term));
 
   return {
@@ -136,8 +91,8 @@ export function analyzeWording(text: string, isPageCased = true): Wording {
     isGeneric: isGeneric && (matches.length > 0 || hasSectionWord),
     isSectionTitle: hasSectionWord && nameTokens.every((token) => TASTING_WORDS.has(token)),
     isOffTopic:
-      matches.length === 0 && computeShare(nameTokens, (token) => OFF_TOPIC_WORDS.has(token)) > 0.5,
-    hasOffTopicWord: countTokens(nameTokens, OFF_TOPIC_WORDS) > 0,
+      matches.length === 0 && (offTopicCount > nameTokens.length / 2 || ALCOHOL_FREE.test(text)),
+    hasOffTopicWord: offTopicCount > 0,
     isNotice:
       !hasDrinkTerm &&
       (countTokens(tokens, NOTICE_WORDS) > 0 || NOTICE_FORMS.some((form) => form.test(text))),

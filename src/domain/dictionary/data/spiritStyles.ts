@@ -87,7 +87,7 @@ export const SPIRIT_STYLES: StyleData = {
     ],
     'Eau de Vie': [
       ['Kirsch | Kirschwasser'],
-      ['Poire Williams'],
+      ['Poire Williams | Williamsbirne'],
       ['Slivovitz | Slivovice'],
       ['Pálinka'],
       ['Rakia | Rakija'],

@@ -1,0 +1,60 @@
+import { getAspect, type Term } from '../dictionary/term';
+import { isDictionaryFeature } from '../taste/features';
+import { isSpelledBy } from './alignWords';
+import type { Comparison } from './compareDrink';
+import { OPTIONAL_WORDS, STATE_CODES } from './vocabulary';
+import { getWordTerms, isInitial, isNumber, isTown, type Word } from './words';
+
+/** True for a second style or region after the whole name: "Ventura Cava Penedès". */
+function restatesName(term: Term, { lineWords: { words }, nameWords }: Comparison): boolean {
+  const startIndex = words.findIndex((word) => word.term === term);
+  return (
+    (term.kind === 'region' || term.category === 'beer') &&
+    getWordTerms(nameWords).some(({ kind }) => kind === term.kind) &&
+    isSpelledBy(nameWords, words.slice(0, startIndex))
+  );
+}
+
+/** True for a grape, style or region where the drink has none. */
+function addsAspect(
+  term: Term,
+  { lineWords: { words }, features, sharedWords }: Comparison,
+): boolean {
+  const otherTokens = words.filter((word) => word.term !== term).map(({ token }) => token);
+  // "Cream" turns a logged "Ale" into another style.
+  const altersName = words.some(
+    (word) => word.term === term && sharedWords.has(word) && !otherTokens.includes(word.token),
+  );
+  const knownAspects = features.filter(isDictionaryFeature).map(getAspect);
+  return !altersName && !knownAspects.includes(getAspect(term));
+}
+
+function followsStyle(word: Word, words: Word[]): boolean {
+  const previous = words.slice(0, words.indexOf(word)).findLast((other) => !isNumber(other));
+  return previous?.term?.kind === 'style';
+}
+
+/** A number that ends a beer's name may be a strength class instead: Rochefort 8. */
+function isBinOrPrice(
+  word: Word,
+  { lineWords: { words, category }, nameWords }: Comparison,
+): boolean {
+  const index = words.indexOf(word);
+  if (index === 0) return true;
+  if (followsStyle(word, words)) return words.slice(index).every(isNumber);
+  return word === words.at(-1) && (category === 'wine' || nameWords.some(isNumber));
+}
+
+/** After a wine, the word before a country is as often a vineyard as a town. */
+function isOrigin(word: Word, { lineWords: { words, category } }: Comparison): boolean {
+  if (STATE_CODES.has(word.token)) return word === words.at(-1);
+  return category === 'beer' && followsStyle(word, words) && isTown(word, words);
+}
+
+/** True for an extra word that adds information about the drink, without naming another. */
+export function isAnnotation(word: Word, comparison: Comparison): boolean {
+  if (OPTIONAL_WORDS.has(word.token)) return true;
+  if (word.term) return addsAspect(word.term, comparison) || restatesName(word.term, comparison);
+  if (isNumber(word)) return isBinOrPrice(word, comparison);
+  return isInitial(word) || isOrigin(word, comparison);
+}
