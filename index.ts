@@ -1,12 +1,14 @@
 import { registerRootComponent } from 'expo';
-import { createElement, type ReactElement, useState } from 'react';
+import { createElement, type ReactElement } from 'react';
 import { App } from './src/app/App';
 import { createDeviceServices } from './src/platform/createDeviceServices';
 
 function Root(): ReactElement {
-  // At module scope, inline requires would load the adapters before Expo's own setup.
-  const [services] = useState(createDeviceServices);
   return createElement(App, { services });
 }
 
+// Requires are inlined, so this call comes first to run Expo's setup before the adapters load.
 registerRootComponent(Root);
+
+// `Root` mounts again when iOS reconnects the app's scene, so the services live outside it.
+const services = createDeviceServices();
