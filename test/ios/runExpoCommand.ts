@@ -1,11 +1,26 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-/** Runs the Expo CLI offline in the project's directory, and throws if it fails. */
-export function runExpoCommand(commandArguments: string[]) {
-  execFileSync('npx', ['expo', ...commandArguments], {
-    cwd: path.resolve(__dirname, '../..'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    encoding: 'utf8',
-  });
+export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+
+/** Runs a script in `node_modules` with Expo offline. Returns its output, and throws if it fails. */
+export function runPackageScript(
+  scriptPath: string,
+  scriptArguments: string[],
+  workingDirectory = PROJECT_DIRECTORY,
+) {
+  return execFileSync(
+    process.execPath,
+    [path.join(PROJECT_DIRECTORY, 'node_modules', scriptPath), ...scriptArguments],
+    {
+      cwd: workingDirectory,
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      encoding: 'utf8',
+      stdio: 'pipe',
+    },
+  );
+}
+
+export function runExpoCommand(commandArguments: string[], workingDirectory?: string) {
+  runPackageScript('expo/bin/cli', commandArguments, workingDirectory);
 }
