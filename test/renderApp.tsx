@@ -101,3 +101,8 @@ export function getRowLabels(): string[] {
 export function getRowTitles() {
   return getRowLabels().map((label) => label.split(', ')[0]);
 }
+
+export async function openLink(services: TestServices, url: string) {
+  await act(() => services.links.receiveLink(url));
+  await flushPromises();
+}

@@ -1,3 +1,4 @@
+import { concatenateBytes } from '../../src/backup/concatenateBytes';
 import type { ByteReader, ByteWriter, FileSystem } from '../../src/services/fileSystem';
 
 export interface MemoryFileSystem extends FileSystem {
@@ -10,16 +11,6 @@ export interface MemoryFileSystemOptions {
   files?: Map<string, Uint8Array>;
   /** Called after each change; `bytes` is `undefined` for a deletion. */
   onChange?: (uri: string, bytes: Uint8Array | undefined) => Promise<void>;
-}
-
-function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 export function createMemoryFileSystem({
@@ -65,7 +56,7 @@ export function createMemoryFileSystem({
     await writeFile(uri, new Uint8Array());
     return {
       writeBytes: async (bytes) => void chunks.push(new Uint8Array(bytes)),
-      close: () => void writeFile(uri, concatenateChunks(chunks)),
+      close: () => void writeFile(uri, concatenateBytes(chunks)),
     };
   }
 

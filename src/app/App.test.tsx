@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { buildMoment, buildPhoto } from '../../test/builders';
+import { createTestServices } from '../../test/createTestServices';
 import { flushPromises, getRowTitles, pressButton, renderApp } from '../../test/renderApp';
 import { App } from './App';
 
@@ -43,4 +44,20 @@ test('"Try again" returns to the journal after a render error', async () => {
   await pressButton('Try again');
 
   expect(getRowTitles()).toEqual(['Nina']);
+});
+
+test('the splash screen stays until the journal has loaded', async () => {
+  const services = await createTestServices();
+  let finishOpening;
+  jest
+    .spyOn(services.database, 'executeScript')
+    .mockReturnValueOnce(new Promise((resolve) => (finishOpening = resolve)));
+  await render(<App services={services} />);
+  await flushPromises();
+  expect(services.splashScreen.hideSplash).not.toHaveBeenCalled();
+
+  finishOpening();
+  await flushPromises();
+
+  expect(services.splashScreen.hideSplash).toHaveBeenCalled();
 });

@@ -2,10 +2,10 @@ import { Fraunces_400Regular_Italic } from '@expo-google-fonts/fraunces/400Regul
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import type { Services } from '../services/services';
-import { ServicesContext } from '../services/useServices';
+import { ServicesContext, useServices } from '../services/useServices';
 import { Screen } from '../ui/Screen';
 import { ErrorBoundary } from './ErrorBoundary';
 import { LoadedApp } from './LoadedApp';
@@ -19,7 +19,15 @@ function AppLoader(): ReactElement {
     Fraunces_400Regular_Italic,
     Fraunces_600SemiBold,
   });
-  if (state.kind === 'loading' || !(areFontsLoaded || fontError)) return <Screen />;
+  // The lock setting is part of the journal, so the first frame is already locked.
+  const isReady = state.kind !== 'loading' && (areFontsLoaded || fontError !== null);
+
+  const { splashScreen } = useServices();
+  useEffect(() => {
+    if (isReady) splashScreen.hideSplash();
+  }, [isReady, splashScreen]);
+
+  if (!isReady) return <Screen />;
   if (state.kind === 'failed') return <RecoveryScreen {...state.error} onRetry={retryLoad} />;
   return <LoadedApp journal={state.journal} />;
 }

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { usePreventRemove } from '@react-navigation/native';
+import { CommonActions, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { hasFormChanged, toMomentInput, type MomentForm } from '../../domain/capture/momentForm';
@@ -15,7 +15,9 @@ import { useJournal } from '../../store/hooks/useJournal';
 import { getInitialForm } from './getInitialForm';
 
 type CaptureStatus =
-  { kind: 'editing'; saveError?: unknown } | { kind: 'saving' } | { kind: 'closing' };
+  | { kind: 'editing'; saveError?: unknown }
+  | { kind: 'saving' }
+  | { kind: 'closing'; action: NavigationAction };
 
 interface CaptureForm {
   form: UseFormReturn<MomentForm>;
@@ -58,14 +60,14 @@ export function useCaptureForm(params: CaptureParams = {}): CaptureForm {
     try {
       await saveMoment(journal, momentId, toMomentInput(validForm));
       haptics.playFeedback('success');
-      setStatus({ kind: 'closing' });
+      setStatus({ kind: 'closing', action: CommonActions.goBack() });
     } catch (saveError) {
       haptics.playFeedback('error');
       setStatus({ kind: 'editing', saveError });
     }
   }
 
-  async function confirmDiscard(): Promise<void> {
+  async function confirmDiscard(action: NavigationAction): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
       title: isNewMoment ? 'Discard this moment?' : 'Discard your changes?',
       message: 'What you entered won’t be saved.',
@@ -73,20 +75,20 @@ export function useCaptureForm(params: CaptureParams = {}): CaptureForm {
       cancelLabel: 'Keep editing',
       isDestructive: true,
     });
-    if (isConfirmed) setStatus({ kind: 'closing' });
+    if (isConfirmed) setStatus({ kind: 'closing', action });
   }
 
-  // Covers Cancel and the swipe-down gesture.
-  usePreventRemove(hasChanged && status.kind !== 'closing', () => {
-    if (status.kind === 'editing') void confirmDiscard();
+  // Covers Cancel, the swipe-down gesture and a deep link.
+  usePreventRemove(hasChanged && status.kind !== 'closing', ({ data }) => {
+    if (status.kind === 'editing') void confirmDiscard(data.action);
   });
 
   useEffect(() => {
     if (status.kind !== 'closing') return;
     // If this fails, the draft reopens at the next launch and can be discarded then.
     deleteDraft(journal, momentId).catch(() => undefined);
-    navigation.goBack();
-  }, [journal, momentId, navigation, status.kind]);
+    navigation.dispatch(status.action);
+  }, [journal, momentId, navigation, status]);
 
   const submitForm = form.handleSubmit(saveForm, () => haptics.playFeedback('error'));
   return { form, isNewMoment, status, submitForm };
