@@ -41,6 +41,7 @@ test.each([
   ['Talisker Aged 10 Years', buildSpirit('Talisker 10')],
   ['Staff Pick, Cloudy Bay Sauvignon Blanc', CLOUDY_BAY],
   ['Windy Cape Chenin Blanc, Western Cape', buildWine('Windy Cape Chenin Blanc')],
+  ['Cloudy Bay Sauvignon Blanc Marlborouqh', CLOUDY_BAY],
   ['山崎 12', buildSpirit('山崎 12')],
 ])('"%s" is the logged %j', (line, drink) => {
   expect(matchLine(line, [drink]).bucket).toBe('had');
@@ -80,6 +81,8 @@ test.each([
   ['Martell V.S.O.P.', buildSpirit('Martell V.S.')],
   ['Stone Hill Red Blend', buildWine('Stone Hill Chardonnay')],
   ['Stone Hill Road, The Veil', buildWine('Stone Hill Road Merlot')],
+  ['Harbor Weisse Bock', buildBeer('Harbor Weisse')],
+  ['Macallan 12 18', buildSpirit('Macallan 18')],
   ['Heineken 0.0', buildBeer('Heineken')],
   ['Heineken 0.0%', buildBeer('Heineken')],
 ])('"%s" is not the logged %j', (line, drink) => {

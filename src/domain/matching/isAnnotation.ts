@@ -1,18 +1,20 @@
-import { getAspect, type Term } from '../dictionary/term';
+import { getAspect, getLineage, type Term } from '../dictionary/term';
 import { isDictionaryFeature } from '../taste/features';
 import { isSpelledBy } from './alignWords';
 import type { Comparison } from './compareDrink';
+import { findMisreadTerms } from './findMisreadTerms';
 import { OPTIONAL_WORDS, STATE_CODES } from './vocabulary';
 import { getWordTerms, isInitial, isNumber, isTown, type Word } from './words';
 
-/** True for a second style or region after the whole name: "Ventura Cava Penedès". */
+/** True for a second region, or a narrower beer style, after the whole name: "Cava Penedès". */
 function restatesName(term: Term, { lineWords: { words }, nameWords }: Comparison): boolean {
+  const isRestated = (own: Term): boolean =>
+    term.kind === 'region'
+      ? own.kind === 'region'
+      : term.category === 'beer' && getLineage(term).includes(own);
+  if (!getWordTerms(nameWords).some(isRestated)) return false;
   const startIndex = words.findIndex((word) => word.term === term);
-  return (
-    (term.kind === 'region' || term.category === 'beer') &&
-    getWordTerms(nameWords).some(({ kind }) => kind === term.kind) &&
-    isSpelledBy(nameWords, words.slice(0, startIndex))
-  );
+  return isSpelledBy(nameWords, startIndex === -1 ? words : words.slice(0, startIndex));
 }
 
 /** True for a grape, style or region where the drink has none. */
@@ -27,6 +29,25 @@ function addsAspect(
   );
   const knownAspects = features.filter(isDictionaryFeature).map(getAspect);
   return !altersName && !knownAspects.includes(getAspect(term));
+}
+
+function fitsDrink(term: Term, comparison: Comparison): boolean {
+  return (
+    comparison.features.includes(term) ||
+    addsAspect(term, comparison) ||
+    restatesName(term, comparison)
+  );
+}
+
+function isMisreadTerm(word: Word, comparison: Comparison): boolean {
+  const { lineWords, missingWords } = comparison;
+  return (
+    missingWords.length === 0 &&
+    findMisreadTerms(word.token).some(
+      (term) =>
+        (term.category ?? lineWords.category) === lineWords.category && fitsDrink(term, comparison),
+    )
+  );
 }
 
 function followsStyle(word: Word, words: Word[]): boolean {
@@ -54,7 +75,7 @@ function isOrigin(word: Word, { lineWords: { words, category } }: Comparison): b
 /** True for an extra word that adds information about the drink, without naming another. */
 export function isAnnotation(word: Word, comparison: Comparison): boolean {
   if (OPTIONAL_WORDS.has(word.token)) return true;
-  if (word.term) return addsAspect(word.term, comparison) || restatesName(word.term, comparison);
+  if (word.term) return fitsDrink(word.term, comparison);
   if (isNumber(word)) return isBinOrPrice(word, comparison);
-  return isInitial(word) || isOrigin(word, comparison);
+  return isInitial(word) || isOrigin(word, comparison) || isMisreadTerm(word, comparison);
 }

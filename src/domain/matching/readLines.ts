@@ -26,7 +26,7 @@ export interface ListedDrink {
 }
 
 /** Punctuation between the parts of a line. A hyphen or a slash counts only beside a space. */
-export const PHRASE_SEPARATOR = /[,;:|•·©®~()[\]–—]| [-/]|[-/] /;
+export const PHRASE_SEPARATOR = /[,;:|•·©®~()[\]–—]| [-/]|[-/] | [.*] /;
 
 /** Two or more lowercase words that end a capitalized line: "Alamos Malbec, rich and plummy". */
 const INLINE_DESCRIPTION = /^(.*\p{Lu}\P{Lu}*?)(?:[,:]| [-–—|]) (\p{Ll}+,? \p{Ll}\P{Lu}*)$/u;

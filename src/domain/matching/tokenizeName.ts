@@ -13,6 +13,7 @@ const ABBREVIATIONS = new Map([
   ['cza', 'crianza'],
   ['dbl', 'double'],
   ['imp', 'imperial'],
+  ['ler', 'premier'], // A misread "1er".
   ['lite', 'light'],
   ['lt', 'light'],
   ['mt', 'mount'],

@@ -130,7 +130,7 @@ export function continuesBlock(candidate: Candidate): boolean {
   const { row, role, block } = candidate;
   if (role === 'heading' || block.role === 'heading') return false;
   if (block.rows.length === MAX_BLOCK_ROW_COUNT) return false;
-  if (row.isField && !hasPrice(row) && !block.rows[0].isField) return true;
+  if (row.isField && !block.rows[0].isField) return !hasPrice(row) || !hasPrice(block);
   if (!isDirectlyBelow(candidate)) return false;
   if (row.hasMarker && !row.isProse) return false;
   if (role === 'name') return continuesAsOpener(candidate);

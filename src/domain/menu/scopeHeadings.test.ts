@@ -125,3 +125,15 @@ test('a style heading ends the previous one, even if it is smaller', () => {
 
   expect(parseEntries(lines).map(({ detail }) => detail)).toEqual(['Rosé Wines', 'Red Wines']);
 });
+
+test('the town in the heading of a producer is detail', () => {
+  const lines = buildColumn(
+    ['Glenlivet (Ballindalloch)', 'Bowmore (Islay)'].flatMap((text) => [
+      buildHeadingRow(text),
+      'Darkest\t14',
+      'Mariner\t16',
+    ]),
+  );
+
+  expect(parseTextsAndDetails(lines)[0]).toEqual(['Glenlivet Darkest', '(Ballindalloch)']);
+});

@@ -17,6 +17,8 @@ const MAX_HEADING_DEPTH = 4;
 const MIN_PRODUCER_COUNT = 4;
 const MAX_DRINKS_PER_PRODUCER = 3;
 const MIN_BRAND_COUNT = 2;
+/** Precedes the owner or the town in a producer's heading. */
+const PRODUCER_NOTE = / [-–—|] | (?=\()/;
 
 /** The header row of a table says nothing of its drinks, except in a cell like "Red Wines". */
 function selectTitleCells({ cells, isSectionTitle }: Row): Cell[] {
@@ -72,12 +74,13 @@ export function scopeHeadings(
     const [nearest] = openHeadings;
     const producer = isGroupedByProducer && !nearest?.isGeneric ? nearest?.cells[0] : undefined;
     const titles = openHeadings.flatMap(selectTitleCells).filter((cell) => cell !== producer);
+    const [producerName, ...producerNotes] = producer?.text.split(PRODUCER_NOTE) ?? [];
     return {
       block,
       headings: {
-        producer: producer?.text,
+        producer: producerName,
         price: nearest?.price,
-        titles: titles.map((cell) => cell.text),
+        titles: [...producerNotes, ...titles.map((cell) => cell.text)],
       },
     };
   });

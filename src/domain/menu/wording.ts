@@ -32,7 +32,7 @@ export interface Wording {
   hasOffTopicWord: boolean;
   /** Small print about the venue: "Corkage $25". */
   isNotice: boolean;
-  /** States one fact after a label: "Hops: Citra". */
+  /** States one fact after a label, or a blend: "Hops: Citra", "80% Merlot". */
   isField: boolean;
   /** Reads as a sentence or the end of one. */
   isProse: boolean;
@@ -45,7 +45,7 @@ const NOTICE_FORMS = [
   /^(?:page|seite|p[aá]gina|(?:mon|tues|wednes|thurs|fri|satur|sun)day,?)(?:$| \d)/i,
 ];
 const ALCOHOL_FREE = /^(?:non|sin|sans|senza|sem)[ -]alco|^alkoholfr/i;
-const FIELD_LABEL = /^\p{L}{3,}(?: \p{L}+)?: \p{L}/u;
+const FIELD_LABEL = /^\p{L}{3,}(?: \p{L}+)?: \p{L}|^(?:[2-9]\d|100) ?% ?\p{L}/u;
 const DESCRIPTION_SEPARATOR = / [-–—|] /;
 
 /** True if `text` stops in mid-phrase, so that the next line must continue it. */
