@@ -14,6 +14,7 @@ import {
   seedJournal,
 } from '../../test/testJournal';
 import { toMomentForm } from '../domain/capture/momentForm';
+import { Timeline } from '../domain/timeline/Timeline';
 import { StorageFullError } from '../services/errors';
 import { saveDraft } from './commands/drafts';
 import { deleteMoment, discardMoment, saveMoment, toggleFavorite } from './commands/moments';
@@ -194,4 +195,13 @@ test('Scan stays unlocked after the tenth moment is deleted', async () => {
   await deleteMoment(journal, tenthId);
 
   expect(journal.records.getValue(SCAN_UNLOCKED_AT)).toBeDefined();
+});
+
+test.each([2, 2000])('an existing index reflects a commit of %s moments', async (momentCount) => {
+  const { journal, services } = await openTestJournal();
+  journal.records.getIndex(Timeline);
+
+  await seedJournal(journal, services.fileSystem, { moments: buildMoments(momentCount) });
+
+  expect(journal.records.getIndex(Timeline).entries).toHaveLength(momentCount);
 });

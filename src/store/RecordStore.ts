@@ -5,6 +5,9 @@ import type { Unsubscribe } from '../services/subscription';
 import type { StoredValue } from './storedValues';
 import type { AnyRecord, RowChange, StoredRow, TableId, TableRecords } from './tables';
 
+/** After a larger commit, such as an import, building the indexes again is faster than updating them. */
+const MAX_INCREMENTAL_CHANGE_COUNT = 500;
+
 interface ParsedTable<T> {
   recordsById: Map<string, T>;
   /** Keeps its identity until the table changes, so React can compare it. */
@@ -73,6 +76,7 @@ export class RecordStore {
 
   /** Only `Journal` calls this, after the database has committed `changes`. */
   applyChanges(changes: readonly RowChange[]): void {
+    if (changes.length > MAX_INCREMENTAL_CHANGE_COUNT) this.indexes.clear();
     this.store.transaction(() => changes.forEach((change) => this.applyChange(change)));
   }
 
