@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { NavigationBar } from '../../ui/NavigationBar';
 import { Screen } from '../../ui/Screen';
+import { StatusPage } from '../../ui/StatusPage';
 import { describeExportFailure } from './describeFailure';
 import { ExportForm } from './ExportForm';
 import { ExportResult } from './ExportResult';
 import { ProgressPage } from './ProgressPage';
-import { StatusPage } from './StatusPage';
 import { useBackupExport } from './useBackupExport';
 
 function ExportStep(): ReactElement {

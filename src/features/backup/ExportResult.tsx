@@ -13,11 +13,11 @@ import { useJournal } from '../../store/hooks/useJournal';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
+import { formatByteCount } from '../../ui/format/formatByteCount';
 import { formatCount, joinParts } from '../../ui/format/formatText';
 import { ListRow } from '../../ui/ListRow';
+import { StatusPage } from '../../ui/StatusPage';
 import { useWriteErrorAlert } from '../../ui/writeErrors';
-import { formatByteCount } from './formatByteCount';
-import { StatusPage } from './StatusPage';
 
 const READY_PAGE = {
   icon: PackageCheck,

@@ -1,25 +1,23 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { BackupError } from '../../backup/BackupError';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useFileImport } from '../../navigation/useFileImport';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { PickedDocument } from '../../services/documentPicker';
 import { BottomBar } from '../../ui/BottomBar';
+import { BusyPage } from '../../ui/BusyPage';
 import { Button } from '../../ui/Button';
 import { NavigationBar } from '../../ui/NavigationBar';
 import { Screen } from '../../ui/Screen';
-import { useColors } from '../../ui/theme';
+import { StatusPage } from '../../ui/StatusPage';
 import { describeImportFailure } from './describeFailure';
 import { ImportPreview } from './ImportPreview';
 import { PlanCounts } from './PlanCounts';
 import { ProgressPage } from './ProgressPage';
-import { StatusPage } from './StatusPage';
 import { UnlockBackupForm } from './UnlockBackupForm';
 import { useBackupImport } from './useBackupImport';
 
 function ImportStep({ file }: { file: PickedDocument }): ReactElement {
-  const colors = useColors();
   const navigation = useRootNavigation();
   const pickFile = useFileImport();
   const { state, percent, submitPassword, startImport, retryImport } = useBackupImport(file.uri);
@@ -47,9 +45,7 @@ function ImportStep({ file }: { file: PickedDocument }): ReactElement {
       );
     case 'importing':
       return (
-        <StatusPage title="Saving to your journal" message="Keep the app open until it’s done.">
-          <ActivityIndicator color={colors.accent} />
-        </StatusPage>
+        <BusyPage title="Saving to your journal" message="Keep the app open until it’s done." />
       );
     case 'imported':
       return (

@@ -14,13 +14,13 @@ import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { formatShortDateTime } from '../../ui/format/formatDate';
 import { formatCount } from '../../ui/format/formatText';
+import { LatestMoments } from '../../ui/LatestMoments';
 import { Notice } from '../../ui/Notice';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SegmentedControl, type Segment } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { BackupCard } from './BackupCard';
 import { describeReplacement } from './describePlan';
-import { LatestMoments } from './LatestMoments';
 import { PlanCounts } from './PlanCounts';
 
 const SEGMENTS: Segment<ImportMode>[] = [
@@ -103,7 +103,7 @@ export function ImportPreview({ manifest, onImport }: ImportPreviewProps): React
             message="The backup was made while photos were still arriving. With iCloud sync on, any that are in iCloud will follow."
           />
         )}
-        <LatestMoments manifest={manifest} />
+        <LatestMoments title="Latest in this backup" moments={manifest.records.moments} />
       </ScrollContent>
       <BottomBar>
         <Button label={texts.action} onPress={() => void confirmImport()} />

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from '../../ui/Bar';
 import { Button } from '../../ui/Button';
+import { StatusPage } from '../../ui/StatusPage';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
-import { StatusPage } from './StatusPage';
 
 interface ProgressPageProps {
   title: string;

@@ -11,10 +11,10 @@ import { formatCount } from '../../ui/format/formatText';
 import { IconButton } from '../../ui/IconButton';
 import { NavigationBar } from '../../ui/NavigationBar';
 import { Screen } from '../../ui/Screen';
+import { StatusPage } from '../../ui/StatusPage';
 import { Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/theme';
 import { DeletedMomentRow } from './DeletedMomentRow';
-import { StatusPage } from './StatusPage';
 import { useDeletedMomentActions } from './useDeletedMomentActions';
 
 const TITLE = 'Recently Deleted';

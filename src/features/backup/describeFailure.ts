@@ -11,8 +11,8 @@ import {
 } from '../../backup/archiveLayout';
 import { BackupError, type BackupErrorCode } from '../../backup/BackupError';
 import { StorageFullError } from '../../services/errors';
+import { formatByteCount } from '../../ui/format/formatByteCount';
 import { STORAGE_FULL_ERROR, type ErrorDescription } from '../../ui/writeErrors';
-import { formatByteCount } from './formatByteCount';
 
 interface Failure extends ErrorDescription {
   icon: LucideIcon;

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { EmptyState } from '../../ui/EmptyState';
-import { ScrollContent } from '../../ui/ScrollContent';
-import { useAnnouncement } from '../../ui/useAnnouncement';
+import { EmptyState } from './EmptyState';
+import { ScrollContent } from './ScrollContent';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StatusPageProps {
   icon?: LucideIcon;
