@@ -1,0 +1,41 @@
+import { planFile, toBytes } from '../../../test/importFiles';
+import { parseImportFile } from '../parseImportFile';
+
+function guessFromText(text) {
+  return parseImportFile(toBytes(text)).preselectedChoices;
+}
+
+test.each(['Average rating', 'Community score', 'Purchase date', 'Storage location'])(
+  'the column "%s" is not preselected',
+  (column) => {
+    expect(guessFromText(`Wine,${column}\nBarolo,4`).columns).toEqual({ name: 'Wine' });
+  },
+);
+
+test('a French "Note" column of numbers is the rating', () => {
+  const { columns } = guessFromText('Vin;Note;Commentaire\nChinon;16,5;Très bon');
+
+  expect(columns).toEqual({ name: 'Vin', rating: 'Note', note: 'Commentaire' });
+});
+
+test.each([
+  [[3, 4.5], 5],
+  [[4, 7, 9], 10],
+  [[15, 17.5], 20],
+  [[88, 94], 100],
+  [[3, 4, 4, 5, 45], 5],
+])('the scores %j are out of %i', (scores, expected) => {
+  const rows = scores.map((score) => `Barolo,${score}`);
+
+  expect(guessFromText(['Wine,Score', ...rows].join('\n')).ratingScale).toBe(expected);
+});
+
+test('without a hint in the header, the drink names decide the category', () => {
+  expect(guessFromText('Name,Rating\nHazy IPA,4\nOatmeal Stout,3').category).toBe('beer');
+});
+
+test('a column of categories gives each row its own', () => {
+  const { moments } = planFile('Name,Type\nOne,Wine\nTwo,beer\nThree,Whisky');
+
+  expect(moments.map(({ category }) => category)).toEqual(['wine', 'beer', 'spirit']);
+});
