@@ -9,6 +9,8 @@ import {
 } from '../../../test/lockSteps';
 import {
   answerDialog,
+  loadStoredMoments,
+  loadStoredRecords,
   pressButton,
   renderApp,
   setLifecycleState,
@@ -18,6 +20,10 @@ import {
 import { TEST_NOW } from '../../../test/fakes/fakeClock';
 
 const LOCK_TITLE = 'Your journal is locked';
+
+function getOverlay() {
+  return screen.container.queryAll(({ type }) => type === 'RNSFullWindowOverlay')[0];
+}
 
 test('a locked launch renders no content, even hidden', async () => {
   const services = await renderLockedApp();
@@ -61,10 +67,60 @@ test('the content is covered in the app switcher', async () => {
 test('the lock is in a window overlay that is modal for VoiceOver', async () => {
   await renderLockedApp();
 
-  const [overlay] = screen.container.queryAll(({ type }) => type === 'RNSFullWindowOverlay');
+  const overlay = getOverlay();
 
   expect(overlay.props.accessibilityContainerViewIsModal).toBe(true);
   expect(within(overlay).getByText(LOCK_TITLE)).toBeOnTheScreen();
+});
+
+test('the lock screen does not reuse the overlay that mounted in the background', async () => {
+  const services = await renderUnlockedApp();
+  await backgroundApp(services, 120_000);
+  const backgroundOverlay = getOverlay();
+
+  await setLifecycleState(services, 'active');
+
+  expect(getOverlay() === backgroundOverlay).toBe(false);
+});
+
+test('a launch that becomes active just after the first render shows the lock screen', async () => {
+  const services = await createTestServices();
+  const { lifecycle } = services;
+  lifecycle.setState('background');
+  jest.spyOn(lifecycle, 'getState').mockImplementationOnce(() => {
+    lifecycle.setState('active');
+    return 'background';
+  });
+
+  await renderLockedApp(services);
+
+  expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+});
+
+test('a deletion confirmed above the lock screen deletes nothing', async () => {
+  const services = await renderUnlockedApp();
+  await pressButton(new RegExp(`^${PRIVATE_NAME}`));
+  await pressButton('Delete');
+  await backgroundApp(services, 120_000);
+  await setLifecycleState(services, 'active');
+  await answerDialog(services, 'Cancel');
+
+  await answerDialog(services, 'Delete');
+
+  expect(await loadStoredMoments(services)).toHaveLength(1);
+});
+
+test('a name entered above the lock screen is not saved', async () => {
+  const services = await renderUnlockedApp();
+  await pressButton('Filters');
+  await pressButton('Save as preset');
+  await backgroundApp(services, 120_000);
+  await setLifecycleState(services, 'active');
+  await answerDialog(services, 'Cancel');
+
+  await answerDialog(services, 'Save', 'Top beers');
+
+  expect((await loadStoredRecords(services)).getRecords('presets')).toEqual([]);
 });
 
 test('an open draft is hidden by the lock and intact after it', async () => {

@@ -1,11 +1,13 @@
 import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { ServicesContext } from '../../services/useServices';
 import { GlassTrio } from '../../ui/drawings/GlassTrio';
 import { layout } from '../../ui/layout';
 import { useColors } from '../../ui/theme';
 import { WindowOverlay } from '../../ui/WindowOverlay';
 import { LockScreen } from './LockScreen';
 import { useAppLock } from './useAppLock';
+import { useGuardedServices } from './useGuardedServices';
 
 const IsCoveredContext = createContext(false);
 
@@ -28,19 +30,23 @@ function PrivacyCover(): ReactElement {
 export function LockGate({ children }: PropsWithChildren): ReactElement {
   const { isEnabled, isLocked, hasBeenUnlocked, lifecycleState, unlockApp } = useAppLock();
   const isCovered = isLocked || (isEnabled && lifecycleState !== 'active');
+  // Each return from the background mounts the lock screen again, which prompts again.
+  const isLockScreenVisible = isLocked && lifecycleState !== 'background';
+  const services = useGuardedServices(isLocked);
   return (
     <IsCoveredContext value={isCovered}>
       <View aria-hidden={isCovered} collapsable={false} style={layout.fill}>
-        {hasBeenUnlocked && children}
+        <ServicesContext value={services}>{hasBeenUnlocked && children}</ServicesContext>
       </View>
-      {isCovered && (
+      {isCovered && !isLockScreenVisible && (
         <WindowOverlay isModal>
-          {/* Each return from the background mounts the lock screen again, which prompts again. */}
-          {isLocked && lifecycleState !== 'background' ? (
-            <LockScreen isAppActive={lifecycleState === 'active'} onUnlock={unlockApp} />
-          ) : (
-            <PrivacyCover />
-          )}
+          <PrivacyCover />
+        </WindowOverlay>
+      )}
+      {/* A new overlay: one that mounts in the background under a picker gets no window. */}
+      {isLockScreenVisible && (
+        <WindowOverlay isModal>
+          <LockScreen isAppActive={lifecycleState === 'active'} onUnlock={unlockApp} />
         </WindowOverlay>
       )}
     </IsCoveredContext>

@@ -40,12 +40,15 @@ export function useAppLock(): AppLock {
   useEffect(() => {
     let hasTimedOut: (() => boolean) | undefined;
     // One listener sets both states, so no render sees an active app that is not yet locked.
-    return lifecycle.subscribe((state) => {
+    function handleState(state: LifecycleState): void {
       if (isEnabled && hasTimedOut?.()) setIsLocked(true);
       if (state === 'background') hasTimedOut ??= startLockTimeout(clock);
       if (state === 'active') hasTimedOut = undefined;
       setLifecycleState(state);
-    });
+    }
+    // At launch, the state can change between the first render and this effect.
+    handleState(lifecycle.getState());
+    return lifecycle.subscribe(handleState);
   }, [clock, isEnabled, lifecycle]);
 
   function unlockApp(): void {
