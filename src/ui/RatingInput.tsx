@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { MAX_RATING, RATING_STEP } from '../domain/moment';
 import { useServices } from '../services/useServices';
@@ -9,9 +9,13 @@ import { MIN_TOUCH_SIZE } from './theme';
 /** Moves the boundary of a half star to the left, so that a tap on a star's center fills it. */
 const WHOLE_STAR_BIAS = 0.1;
 
+/** Below the 10 points after which iOS starts to move a scroll view or a sheet. */
+const MAX_TAP_DISTANCE = 8;
+
 interface Gesture {
-  rating: number;
-  isDrag: boolean;
+  kind: 'tap' | 'drag' | 'scroll';
+  startX: number;
+  startY: number;
 }
 
 interface RatingInputProps {
@@ -27,6 +31,17 @@ function clampRating(rating: number): number {
   return Math.min(Math.max(rating, 0), MAX_RATING);
 }
 
+function classifyGesture(
+  gesture: Gesture,
+  { nativeEvent }: GestureResponderEvent,
+): Gesture['kind'] {
+  if (gesture.kind !== 'tap') return gesture.kind;
+  const horizontalDistance = Math.abs(nativeEvent.pageX - gesture.startX);
+  const verticalDistance = Math.abs(nativeEvent.pageY - gesture.startY);
+  if (Math.max(horizontalDistance, verticalDistance) <= MAX_TAP_DISTANCE) return 'tap';
+  return horizontalDistance > verticalDistance ? 'drag' : 'scroll';
+}
+
 /** Takes a tap or a drag. Tapping the current rating, or dragging off the left edge, clears it. */
 export function RatingInput({
   accessibilityLabel,
@@ -35,25 +50,39 @@ export function RatingInput({
   pitch = 48,
 }: RatingInputProps): ReactElement {
   const { haptics } = useServices();
-  // The rating changes on release, so a scroll that starts on the stars changes nothing.
-  const [gesture, setGesture] = useState<Gesture>();
+  // iOS keeps sending a touch that scrolls, so the rating changes only after a tap or a drag ends.
+  const gestureRef = useRef<Gesture>({ kind: 'tap', startX: 0, startY: 0 });
+  const [previewRating, setPreviewRating] = useState<number>();
 
   function getTouchedRating({ nativeEvent }: GestureResponderEvent): number {
     const starCount = nativeEvent.locationX / pitch + WHOLE_STAR_BIAS;
     return clampRating(Math.ceil(starCount / RATING_STEP) * RATING_STEP);
   }
 
+  function handleGrant(event: GestureResponderEvent): void {
+    const { pageX, pageY } = event.nativeEvent;
+    gestureRef.current = { kind: 'tap', startX: pageX, startY: pageY };
+    handleMove(event);
+  }
+
   function handleMove(event: GestureResponderEvent): void {
+    const gesture = gestureRef.current;
+    gesture.kind = classifyGesture(gesture, event);
     const touchedRating = getTouchedRating(event);
-    if (touchedRating === gesture?.rating) return;
-    haptics.playFeedback('selection');
-    setGesture({ rating: touchedRating, isDrag: gesture !== undefined });
+    if (gesture.kind === 'scroll') {
+      setPreviewRating(undefined);
+    } else if (touchedRating !== previewRating) {
+      haptics.playFeedback('selection');
+      setPreviewRating(touchedRating);
+    }
   }
 
   function handleRelease(event: GestureResponderEvent): void {
+    const { kind } = gestureRef.current;
     const touchedRating = getTouchedRating(event);
-    setGesture(undefined);
-    onChange(touchedRating === rating && !gesture?.isDrag ? 0 : touchedRating);
+    setPreviewRating(undefined);
+    if (kind === 'drag') onChange(touchedRating);
+    if (kind === 'tap') onChange(touchedRating === rating ? 0 : touchedRating);
   }
 
   return (
@@ -67,16 +96,18 @@ export function RatingInput({
         const step = nativeEvent.actionName === 'increment' ? RATING_STEP : -RATING_STEP;
         onChange(clampRating(rating + step));
       }}
+      // Without a handler, VoiceOver's double tap becomes a touch on the middle star.
+      onAccessibilityTap={() => undefined}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={handleMove}
+      onResponderGrant={handleGrant}
       onResponderMove={handleMove}
       onResponderRelease={handleRelease}
-      onResponderTerminationRequest={() => !gesture?.isDrag}
-      onResponderTerminate={() => setGesture(undefined)}
+      onResponderTerminationRequest={() => gestureRef.current.kind !== 'drag'}
+      onResponderTerminate={() => setPreviewRating(undefined)}
       style={[styles.control, { width: pitch * MAX_RATING }]}
     >
       <View style={styles.stars}>
-        <RatingStars rating={gesture?.rating ?? rating} size={pitch * 0.8} pitch={pitch} />
+        <RatingStars rating={previewRating ?? rating} size={pitch * 0.8} pitch={pitch} />
       </View>
     </View>
   );

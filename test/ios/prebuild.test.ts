@@ -87,6 +87,10 @@ test("a release build strips the development client's local network permission",
   assert.match(infoPlist.NSLocalNetworkUsageDescription, /Expo Dev Launcher/);
 });
 
+test('view controllers own the status bar, as the statusBarStyle option requires', () => {
+  assert.equal(infoPlist.UIViewControllerBasedStatusBarAppearance, true);
+});
+
 test('the Face ID permission says what it is for', () => {
   assert.equal(infoPlist.NSFaceIDUsageDescription, 'Unlock your journal with Face ID.');
 });

@@ -17,16 +17,24 @@ async function openMoment(fields = {}, records = {}) {
 }
 
 /** Touches the stars at each position in turn, measured in stars from the left edge. */
-async function touchStars(positions, finalEvent = 'responderRelease') {
+async function touchStars(positions, { finalEvent = 'responderRelease', verticalStep = 0 } = {}) {
   const control = screen.getByLabelText('Rating');
   const starWidth = control.props.style[1].width / 5;
-  const events = positions.map((position) => ({
-    nativeEvent: { locationX: position * starWidth },
+  const events = positions.map((position, index) => ({
+    nativeEvent: {
+      locationX: position * starWidth,
+      pageX: position * starWidth,
+      pageY: index * verticalStep,
+    },
   }));
   await fireEvent(control, 'responderGrant', events[0]);
   for (const event of events) await fireEvent(control, 'responderMove', event);
   await fireEvent(control, finalEvent, events.at(-1));
   await flushPromises();
+}
+
+function getStatusBarStyle() {
+  return screen.container.queryAll(({ type }) => type === 'RNSScreen').at(-1).props.statusBarStyle;
 }
 
 test('every field is shown', async () => {
@@ -74,9 +82,34 @@ test.each([
 test('a scroll that starts on the stars does not rate', async () => {
   const services = await openMoment({ rating: 2 });
 
-  await touchStars([4.5], 'responderTerminate');
+  await touchStars([4.5], { finalEvent: 'responderTerminate' });
 
   expect((await loadStoredMoments(services))[0].rating).toBe(2);
+});
+
+test('a scroll that drifts onto the next half star does not rate', async () => {
+  const services = await openMoment({ rating: 2 });
+
+  await touchStars([4.35, 4.45, 4.6], { verticalStep: 20 });
+
+  expect((await loadStoredMoments(services))[0].rating).toBe(2);
+});
+
+test.each([
+  ['light', 'a photo', [buildPhoto()]],
+  ['auto', 'a glass', []],
+])('the status bar is %s above %s', async (expectedStyle, _header, photos) => {
+  await openMoment({ photos });
+
+  expect(getStatusBarStyle()).toBe(expectedStyle);
+});
+
+test('the status bar is light in the photo viewer', async () => {
+  await openMoment({ photos: [buildPhoto()] });
+
+  await pressButton('Photo 1 of 1');
+
+  expect(getStatusBarStyle()).toBe('light');
 });
 
 test('the heart toggles the favorite mark', async () => {

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasContent, type Moment } from '../../domain/moment';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useRecord } from '../../store/hooks/useRecords';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
@@ -28,14 +28,20 @@ const NAVIGATION_BAR_HEIGHT = 64;
 
 function MomentDetail({ moment }: { moment: Moment }): ReactElement {
   const colors = useColors();
-  const isFocused = useIsFocused();
+  const navigation = useRootNavigation();
   const { top } = useSafeAreaInsets();
   const { editMoment, repeatMoment, confirmDeletion } = useMomentActions(moment);
   const headerEndOffset = useHeaderHeight(moment) - top - NAVIGATION_BAR_HEIGHT;
   const [isHeaderVisible, setIsHeaderVisible] = useState(true);
+
+  const isPhotoVisible = isHeaderVisible && moment.photos.length > 0;
+  // iOS takes the style from the top screen of a native stack, and ignores `StatusBar` there.
+  useEffect(() => {
+    navigation.setOptions({ statusBarStyle: isPhotoVisible ? 'light' : 'auto' });
+  }, [isPhotoVisible, navigation]);
+
   return (
     <View style={[layout.fill, { backgroundColor: colors.background }]}>
-      {isFocused && isHeaderVisible && moment.photos.length > 0 && <StatusBar style="light" />}
       <View
         style={[
           styles.floatingBar,

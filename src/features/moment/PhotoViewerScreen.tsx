@@ -1,6 +1,5 @@
-import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -20,9 +19,9 @@ export function PhotoViewerScreen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const photos = useActiveMoment(route.params.momentId)?.photos ?? [];
+  useEffect(() => navigation.setOptions({ statusBarStyle: 'light' }), [navigation]);
   return (
     <View style={[layout.fill, { backgroundColor: colors.backdrop }]}>
-      <StatusBar style="light" />
       <PhotoPager
         photos={photos}
         initialIndex={route.params.photoIndex}
