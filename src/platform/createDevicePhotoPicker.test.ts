@@ -4,6 +4,7 @@ import { createNativeError } from '../../test/mocks/createNativeError';
 import { mockAvailableDiskSpace } from '../../test/mocks/mockAvailableDiskSpace';
 import type { PickRequest } from '../services/photoPicker';
 import { createDevicePhotoPicker } from './createDevicePhotoPicker';
+import { PRESENTATION_TIMEOUT_MS } from './createPickerGuard';
 
 jest.mock('react-native-image-crop-picker', () => ({
   openCamera: jest.fn(),
@@ -126,6 +127,17 @@ test('a call made while a picker is open is cancelled', async () => {
 
   expect(results).toEqual([PICKED_RESULT, { kind: 'cancelled' }]);
   expect(openCropper).not.toHaveBeenCalled();
+});
+
+test('the library still opens after a picker that never settled', async () => {
+  const getTimeMs = jest.spyOn(performance, 'now').mockReturnValue(0);
+  const picker = createDevicePhotoPicker();
+  openCamera.mockReturnValue(new Promise(() => undefined));
+  picker.pickImages(CAMERA_REQUEST);
+
+  getTimeMs.mockReturnValue(PRESENTATION_TIMEOUT_MS);
+
+  expect(await picker.pickImages(LIBRARY_REQUEST)).toEqual(PICKED_RESULT);
 });
 
 test("the cropper makes a free-form selection at the source's size", async () => {

@@ -12,6 +12,7 @@ import type {
   PickRequest,
   PickResult,
 } from '../services/photoPicker';
+import { createPickerGuard } from './createPickerGuard';
 
 /**
  * Re-encoding turns the pixels upright and drops all metadata. Without `forceJpg`, a multiple
@@ -91,18 +92,14 @@ function convertError(error: unknown): PickResult {
 }
 
 export function createDevicePhotoPicker(): PhotoPicker {
-  let isPickerOpen = false;
+  // A second native call would replace the first one's callbacks.
+  const runPicker = createPickerGuard();
 
-  /** A second native call would replace the first one's callbacks, so a double tap is ignored. */
   async function presentPicker(openPicker: () => Promise<PickerImage[]>): Promise<PickResult> {
-    if (isPickerOpen) return { kind: 'cancelled' };
-    isPickerOpen = true;
     try {
-      return convertImages(await openPicker());
+      return convertImages((await runPicker(openPicker)) ?? []);
     } catch (error) {
       return convertError(error);
-    } finally {
-      isPickerOpen = false;
     }
   }
 

@@ -22,6 +22,14 @@ test('cancellation resolves to undefined', async () => {
   expect(await deviceDocumentPicker.pickDocument()).toBeUndefined();
 });
 
+test('a double tap opens one picker', async () => {
+  getDocument.mockReset().mockResolvedValue({ canceled: true, assets: null });
+
+  await Promise.all([deviceDocumentPicker.pickDocument(), deviceDocumentPicker.pickDocument()]);
+
+  expect(getDocument).toHaveBeenCalledTimes(1);
+});
+
 test('a native failure rejects instead of looking like a cancellation', async () => {
   const error = createNativeError('ERR_INVALID_FILE');
   getDocument.mockRejectedValue(error);
