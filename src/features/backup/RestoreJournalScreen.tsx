@@ -1,7 +1,9 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import FileInput from 'lucide-react-native/icons/file-input';
 import { useState, type ReactElement } from 'react';
 import { useFileImport } from '../../navigation/useFileImport';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useSync } from '../../sync/useSync';
 import { RowGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -13,6 +15,7 @@ import { useWriteErrorAlert } from '../../ui/writeErrors';
 import { CloudRestore } from './CloudRestore';
 
 function RestoreChoices({ onChooseCloud }: { onChooseCloud: () => void }): ReactElement {
+  const navigation = useRootNavigation();
   const startImport = useFileImport();
   return (
     <EmptyState title="Bring your journal" message="Pick up where you left off.">
@@ -28,6 +31,12 @@ function RestoreChoices({ onChooseCloud }: { onChooseCloud: () => void }): React
           title="Restore from a backup"
           subtitle="Choose a file you exported"
           onPress={() => startImport('ImportBackup')}
+        />
+        <ButtonRow
+          icon={FileInput}
+          title="Import from another app"
+          subtitle="Vivino, Untappd, CellarTracker or CSV"
+          onPress={() => navigation.navigate('ImportGuide')}
         />
       </RowGroup>
     </EmptyState>
