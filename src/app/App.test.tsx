@@ -33,11 +33,12 @@ test('"Try again" opens the journal after a passing load error', async () => {
 });
 
 test('"Try again" returns to the journal after a render error', async () => {
-  const services = await renderApp({ moments: [buildMoment({ name: 'Nina' })] });
+  const services = await createTestServices();
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   services.DatePicker = () => {
     throw new Error('Render failed');
   };
+  await renderApp({ moments: [buildMoment({ name: 'Nina' })] }, services);
   await pressButton('Add moment');
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 

@@ -37,7 +37,7 @@ export function useDeletedMomentActions(selection: readonly DeletedMoment[]): De
     async confirmPurge() {
       const scope = journal.records.getValue(ICLOUD_SYNC_ENABLED) ? ', on all your devices' : '';
       const isConfirmed = await dialogs.requestConfirmation({
-        title: `Delete ${describeSelection(selection)} for good?`,
+        title: `Delete ${formatCount(selection.length, 'moment')} for good?`,
         message: `Notes and photos are erased too${scope}. This can’t be undone.`,
         confirmLabel: 'Delete now',
         isDestructive: true,

@@ -35,8 +35,8 @@ export function LabelRow({ kind, label, icon }: LabelRowProps): ReactElement {
       existing === undefined ||
       existing.id === label.id ||
       (await dialogs.requestConfirmation({
-        title: `Combine with “${existing.label}”?`,
-        message: `That name is already in use. The moments with “${label.label}” will join it.`,
+        title: 'Combine the two names?',
+        message: 'That name is already in use. The moments of both will share it.',
         confirmLabel: 'Combine',
       }));
     if (isConfirmed) await renameLabel(journal, kind, label.id, name);
@@ -44,7 +44,7 @@ export function LabelRow({ kind, label, icon }: LabelRowProps): ReactElement {
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
-      title: `Delete “${label.label}”?`,
+      title: kind === 'tags' ? 'Delete this tag?' : 'Delete this person?',
       message: `This removes the name from ${formatCount(momentCount, 'moment')}. No moment is deleted.`,
       confirmLabel: 'Delete',
       isDestructive: true,
