@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { MIN_TOUCH_SIZE, useColors } from './theme';
+import { MIN_TOUCH_SIZE, useColors, useIsLargeText } from './theme';
 import { Touchable } from './Touchable';
 
 export interface Segment<T> {
@@ -24,6 +24,7 @@ export function SegmentedControl<T>({
   onChange,
 }: SegmentedControlProps<T>): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View
       accessibilityRole="radiogroup"
@@ -39,7 +40,11 @@ export function SegmentedControl<T>({
             accessibilityLabel={segment.label}
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
+            style={[
+              styles.segment,
+              isLargeText && styles.wideSegment,
+              isSelected && { backgroundColor: colors.surface },
+            ]}
           >
             {segment.icon}
             <Text
@@ -57,16 +62,15 @@ export function SegmentedControl<T>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 3, borderRadius: 25 },
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderRadius: 25 },
   segment: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 6,
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: 22,
   },
+  wideSegment: { minWidth: '45%' },
 });

@@ -19,8 +19,8 @@ import { useAnnouncement } from './useAnnouncement';
 import { WindowOverlay } from './WindowOverlay';
 
 const TOAST_DURATION_MS = 5000;
-/** Clears the tab bar and a bottom bar. */
-const BOTTOM_OFFSET = 80;
+/** Clears the tab bar and a bottom bar of two rows. */
+const BOTTOM_OFFSET = 124;
 
 export interface Toast {
   message: string;

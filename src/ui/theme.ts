@@ -1,4 +1,4 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
 export const GUTTER = 16;
@@ -7,6 +7,7 @@ export const PILL_RADIUS = 999;
 export const MIN_TOUCH_SIZE = 44;
 /** Text follows Dynamic Type up to this multiple of its size. */
 export const MAX_FONT_SCALE = 2;
+const LARGE_FONT_SCALE = 1.3;
 
 /** A longer drink name is set in a smaller title size. */
 export const LONG_NAME_LENGTH = 45;
@@ -34,4 +35,9 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}
+
+/** True at the Dynamic Type sizes where text no longer fits in columns. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 }

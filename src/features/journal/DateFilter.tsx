@@ -1,17 +1,24 @@
 import type { ReactElement } from 'react';
-import type { FilterCriteria } from '../../domain/filterPreset';
+import type { FilterCriteria, RelativePeriod } from '../../domain/filterPreset';
 import { DAY_MS, toLocalDate, type LocalDate } from '../../domain/localTime';
 import { useServices } from '../../services/useServices';
 import { useToday } from '../../services/useToday';
 import { RowGroup } from '../../ui/Card';
-import { ChipButton, ChipGroup } from '../../ui/Chip';
 import { ListRow } from '../../ui/ListRow';
 import { FormSection } from '../../ui/Section';
+import { SegmentedControl, type Segment } from '../../ui/SegmentedControl';
 import { useColors } from '../../ui/theme';
 
 type DateCriteria = Pick<FilterCriteria, 'period' | 'from' | 'to'>;
 
-const ANY_TIME: DateCriteria = { period: undefined, from: undefined, to: undefined };
+type DateRange = RelativePeriod | 'custom' | undefined;
+
+const SEGMENTS: Segment<DateRange>[] = [
+  { value: undefined, label: 'Any time' },
+  { value: 'last30Days', label: '30 days' },
+  { value: 'thisYear', label: 'This year' },
+  { value: 'custom', label: 'Custom' },
+];
 const INITIAL_RANGE_DAYS = 90;
 
 interface DateRowProps {
@@ -47,30 +54,23 @@ export function DateFilter({ criteria, onChange }: DateFilterProps): ReactElemen
   const { period, from, to } = criteria;
   const isCustom = from !== undefined && to !== undefined;
   const initialFrom = toLocalDate(Date.parse(today) - INITIAL_RANGE_DAYS * DAY_MS, 0);
+
+  function selectRange(range: DateRange): void {
+    onChange(
+      range === 'custom'
+        ? { period: undefined, from: from ?? initialFrom, to: to ?? today }
+        : { period: range, from: undefined, to: undefined },
+    );
+  }
+
   return (
     <FormSection title="When">
-      <ChipGroup>
-        <ChipButton
-          label="Any time"
-          isSelected={period === undefined && !isCustom}
-          onPress={() => onChange(ANY_TIME)}
-        />
-        <ChipButton
-          label="30 days"
-          isSelected={period === 'last30Days'}
-          onPress={() => onChange({ ...ANY_TIME, period: 'last30Days' })}
-        />
-        <ChipButton
-          label="This year"
-          isSelected={period === 'thisYear'}
-          onPress={() => onChange({ ...ANY_TIME, period: 'thisYear' })}
-        />
-        <ChipButton
-          label="Custom"
-          isSelected={isCustom}
-          onPress={() => onChange({ ...ANY_TIME, from: from ?? initialFrom, to: to ?? today })}
-        />
-      </ChipGroup>
+      <SegmentedControl
+        accessibilityLabel="When"
+        segments={SEGMENTS}
+        value={isCustom ? 'custom' : period}
+        onChange={selectRange}
+      />
       {isCustom && (
         <RowGroup>
           <DateRow

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Bar } from '../../ui/Bar';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 interface BarRowProps {
@@ -24,6 +24,7 @@ export function BarRow({
   color,
   onPress,
 }: BarRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       accessibilityLabel={`${label}, ${spokenValue}`}
@@ -31,7 +32,11 @@ export function BarRow({
       onPress={onPress}
       style={[layout.row, styles.row]}
     >
-      <Text variant="callout" numberOfLines={2} style={styles.label}>
+      <Text
+        variant="callout"
+        numberOfLines={2}
+        style={isLargeText ? styles.fullWidthLabel : styles.label}
+      >
         {label}
       </Text>
       <Bar fraction={fraction} color={color} style={styles.bar} />
@@ -43,8 +48,9 @@ export function BarRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE },
+  row: { flexWrap: 'wrap', alignContent: 'center', minHeight: MIN_TOUCH_SIZE },
   label: { flex: 8 },
+  fullWidthLabel: { width: '100%', marginTop: 8 },
   bar: { flex: 7 },
   value: { flex: 5 },
 });
