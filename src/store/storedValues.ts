@@ -14,3 +14,5 @@ export function defineValue<T>(key: string, defaultValue: T): StoredValue<T> {
 export const SCAN_UNLOCKED_AT = defineValue<Timestamp | undefined>('scanUnlockedAt', undefined);
 
 export const APP_LOCK_ENABLED = defineValue('appLock', false);
+
+export const REFINEMENT_ENABLED = defineValue('refinementEnabled', false);

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildMoment, buildMoments } from '../builders';
+import { createRefiningServices } from '../refinementSteps';
 import { getButton, pressButton } from '../renderApp';
 import { getReviewLines, openReview, openUnlockedScan } from '../scanSteps';
 
@@ -15,7 +16,9 @@ test('check 4: ten moments enable the camera and library buttons', async () => {
 
 test('check 5: offline, a photo gives a verdict in three groups without "Refine names"', async () => {
   const menu = ['Old Vine Zinfandel $14', 'Falk Riesling $12', 'Alta Malbec $11'];
-  await openReview(menu, [ZINFANDEL, ...RIESLINGS]);
+  const services = await createRefiningServices();
+  services.network.setOnline(false);
+  await openReview(menu, [ZINFANDEL, ...RIESLINGS], services);
   expect(getReviewLines()).toEqual(['Old Vine Zinfandel', 'Falk Riesling', 'Alta Malbec']);
   expect(screen.queryByText('Refine names')).not.toBeOnTheScreen();
 

@@ -90,3 +90,19 @@ export function mergeWithNextLine(scan: Scan, lineId: string): Scan {
     ...lines.slice(index + 2),
   ]);
 }
+
+/** The key is the text that was refined, so a line that was edited since gets no suggestion. */
+export function setSuggestions(scan: Scan, suggestionsByText: ReadonlyMap<string, string>): Scan {
+  const lines = scan.lines.map((line) => ({
+    ...line,
+    refinedText: suggestionsByText.get(line.editedText),
+  }));
+  return { ...scan, lines };
+}
+
+export function dismissSuggestion(scan: Scan, lineId: string): Scan {
+  const lines = scan.lines.map((line) =>
+    line.id === lineId ? { ...line, refinedText: undefined } : line,
+  );
+  return { ...scan, lines };
+}

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   canSplitAt,
   deleteLine,
+  dismissSuggestion,
   editLine,
   mergeWithNextLine,
   splitLine,
@@ -22,6 +23,7 @@ import { Text } from '../../ui/Text';
 import { TextInput } from '../../ui/TextInput';
 import { GUTTER, useColors } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
+import { NameSuggestion } from './NameSuggestion';
 import type { ScanEditor } from './useScanEditor';
 
 interface ReviewLineProps extends CardPosition {
@@ -46,6 +48,7 @@ export const ReviewLine = memo(function ReviewLine({
   const showToast = useToast();
   const cursorIndexRef = useRef(0);
   const caption = joinParts([line.price, line.detail]);
+  const { refinedText } = line;
 
   function splitAtCursor(): void {
     const cursorIndex = cursorIndexRef.current;
@@ -105,6 +108,14 @@ export const ReviewLine = memo(function ReviewLine({
             />
           )}
         </View>
+        {refinedText !== undefined && (
+          <NameSuggestion
+            name={refinedText}
+            isLineSelected={isSelected}
+            onAccept={() => editScan((scan) => editLine(scan, line.id, refinedText))}
+            onDismiss={() => editScan((scan) => dismissSuggestion(scan, line.id))}
+          />
+        )}
         {isSelected && (
           <ChipGroup>
             <ChipButton label="Split here" icon={Scissors} onPress={splitAtCursor} />

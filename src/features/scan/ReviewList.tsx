@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { restoreLine } from '../../domain/scan/editScan';
@@ -23,7 +23,7 @@ interface ReviewListProps extends Pick<ScanEditor, 'scan' | 'editScan'> {
   selectedLineId: string | undefined;
   onSelectLine: (lineId: string) => void;
   emptyState: ReactElement;
-  ref: Ref<ReviewListHandle>;
+  ref: RefObject<ReviewListHandle | null>;
 }
 
 /** Uses FlatList: FlashList would recycle a focused text field into another line. */
@@ -59,6 +59,9 @@ export function ReviewList({
       }
       ListFooterComponentStyle={styles.footer}
       initialNumToRender={INITIAL_LINE_COUNT}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        ref.current?.scrollToOffset({ offset: index * averageItemLength })
+      }
       renderScrollComponent={renderScrollView}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -69,5 +72,6 @@ export function ReviewList({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: GUTTER },
-  footer: { paddingVertical: GUTTER },
+  /** Leaves room for a suggestion under the last line to appear clear of a toast. */
+  footer: { paddingTop: GUTTER, paddingBottom: 112 },
 });

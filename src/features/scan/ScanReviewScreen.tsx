@@ -1,35 +1,33 @@
-import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Plus from 'lucide-react-native/icons/plus';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Keyboard } from 'react-native';
 import { addBlankLine, hasText } from '../../domain/scan/editScan';
 import type { Scan } from '../../domain/scan/scan';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useJournal } from '../../store/hooks/useJournal';
-import { BottomBar } from '../../ui/BottomBar';
 import { BusyCard } from '../../ui/BusyCard';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatCount } from '../../ui/format/formatText';
 import { IconButton } from '../../ui/IconButton';
-import { layout } from '../../ui/layout';
 import { NavigationBar } from '../../ui/NavigationBar';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { ReviewActions } from './ReviewActions';
 import { ReviewList, type ReviewListHandle } from './ReviewList';
 import { ScanPhoto } from './ScanPhoto';
+import { useNameRefinement } from './useNameRefinement';
 import { usePageActions } from './usePageActions';
 import { useScanEditor } from './useScanEditor';
+
+/** The first line with a suggestion is scrolled to this fraction of the list's height. */
+const SUGGESTION_VIEW_POSITION = 0.3;
 
 function ScanReview({ storedScan }: { storedScan: Scan }): ReactElement {
   const journal = useJournal();
   const editor = useScanEditor(storedScan);
   const { scan, editScan } = editor;
   const { addPage, retakePage, cropPage } = usePageActions(editor);
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   const [selectedLineId, setSelectedLineId] = useState<string>();
   const [chosenPageIndex, setChosenPageIndex] = useState(0);
@@ -42,6 +40,9 @@ function ScanReview({ storedScan }: { storedScan: Scan }): ReactElement {
   useEffect(() => {
     if (addedLineId !== undefined) listRef.current?.scrollToEnd({ animated: false });
   }, [addedLineId]);
+  const refinement = useNameRefinement(editor, (index) =>
+    listRef.current?.scrollToIndex({ index, viewPosition: SUGGESTION_VIEW_POSITION }),
+  );
 
   function addDrink(): void {
     const lineId = journal.createId();
@@ -98,25 +99,13 @@ function ScanReview({ storedScan }: { storedScan: Scan }): ReactElement {
           />
         }
       />
-      <BottomBar>
-        {!isKeyboardVisible && (
-          <View style={layout.row}>
-            <Button
-              label="Add drink"
-              variant="plain"
-              size="small"
-              icon={Plus}
-              onPress={addDrink}
-              style={layout.fill}
-            />
-          </View>
-        )}
-        {scan.lines.length > 0 ? (
-          <Button label="Match" isDisabled={drinkCount === 0} onPress={showResults} />
-        ) : (
-          <Button label="Retake photo" icon={Camera} onPress={() => retakePage(pageIndex)} />
-        )}
-      </BottomBar>
+      <ReviewActions
+        lines={scan.lines}
+        refinement={refinement}
+        onAddDrink={addDrink}
+        onMatch={showResults}
+        onRetake={() => retakePage(pageIndex)}
+      />
     </Screen>
   );
 }
