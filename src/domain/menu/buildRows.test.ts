@@ -77,3 +77,12 @@ test('a tasting note after a dash is not part of the name', () => {
 
   expect(parseTexts(lines)).toEqual(['Stone Hill Merlot']);
 });
+
+test('a cell that wraps stays in its table row', () => {
+  const lines = buildColumn(
+    ['Stone Hill Upper\tMerlot\t40', 'Quarry', 'Kestrel\tRiesling\t36', 'Red Gate\tMalbec\t32'],
+    { tabStops: [350, 550] },
+  );
+
+  expect(parseTexts(lines)).toHaveLength(3);
+});

@@ -10,6 +10,7 @@ import {
   isWiderPitch,
   namesWine,
   recursEveryFewRows,
+  wrapsCells,
 } from './rowPatterns';
 import { haveSameTypography, isLarger, isMoreProminent } from './typography';
 import { endsInConnective } from './wording';
@@ -100,12 +101,12 @@ function continuesAfterProse({ row, block }: Candidate): boolean {
 function continuesAfterPrice(candidate: Candidate): boolean {
   const { row, block, nearbyRows } = candidate;
   const [firstRow] = block.rows;
-  if (!row.isGeneric && isLarger(row, getLastRow(block))) return false;
   return (
     row.isGeneric ||
     block.rows.every((other) => other.isGeneric) ||
     isMoreProminent(firstRow, row) ||
     isNearerPrevious(row) ||
+    wrapsCells(row, firstRow) ||
     (hasPrice(firstRow) && recursEveryFewRows(nearbyRows, hasPrice))
   );
 }

@@ -13,7 +13,7 @@ const STRENGTH = new RegExp(STRENGTH_FORMS.map((form) => form.source).join('|'),
 const VOLUME = /^\d{1,4}(?:[.,]\d{1,3})?(?:[mcd][li!]|m1|[o0]z|l|ltr?)$/i;
 const UNIT = /^(?:[mc]l|oz)$/i;
 const SERVING_NAME =
-  /^(?:glass|gls?|bottle|btl?|carafe|pint|pitcher|jug|schooner|growler|crowler|half|mag|verre|pichet|bouteille|copa|botella|jarra|copo|garrafa|quartino|calice|bicchiere|bottiglia|glas|flasche|fles)$/i;
+  /^(?:glass|gls?|bottle|btl?|carafe|pint|pitcher|jug|schooner|growler|crowler|half|mag|verre|pichet|bouteille|copa|botella|jarra|copo|garrafa|quartino|piccola|media|calice|bicchiere|bottiglia|glas|flasche|karaffe|fles)$/i;
 const BRACKET = /^\(|[).:,]{1,2}$/g;
 
 export function findVintage(text: string): string | undefined {

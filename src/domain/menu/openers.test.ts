@@ -87,3 +87,16 @@ test('a title may have adjectives', () => {
 
   expect(parseTexts(lines)).toEqual(['Stone Hill', 'Red Gate']);
 });
+
+test('a color above a grape is a heading', () => {
+  const lines = buildColumn([
+    'Red',
+    'Merlot',
+    'ripe and round with soft tannins\t9',
+    buildSpacedRow('White'),
+    'Riesling',
+    'crisp and bright with notes of lime\t8',
+  ]);
+
+  expect(parseTexts(lines)).toEqual(['Merlot', 'Riesling']);
+});

@@ -21,12 +21,9 @@ interface RowContext {
   /** Absent at the bottom of a column. */
   next?: OrderedRow;
   afterNext?: OrderedRow;
-  /** The rows from `afterNext` on, as far as one entry may reach. */
-  laterRows: OrderedRow[];
   nearbyRows: OrderedRow[];
 }
 
-const MAX_GROUP_ROW_COUNT = 3;
 const MIN_FLIGHT_SIZE = 3;
 
 export function getRowContext(row: OrderedRow, index: number, rows: OrderedRow[]): RowContext {
@@ -35,22 +32,12 @@ export function getRowContext(row: OrderedRow, index: number, rows: OrderedRow[]
     previous: Number.isFinite(row.pitchAbove) ? rows[index - 1] : undefined,
     next: Number.isFinite(row.pitchBelow) ? rows[index + 1] : undefined,
     afterNext: rows[index + 2],
-    laterRows: rows.slice(index + 2, index + MAX_GROUP_ROW_COUNT + 1),
     nearbyRows: findNearbyRows(rows, index),
   };
 }
 
 function isUnpricedName(row: OrderedRow | undefined): boolean {
   return row !== undefined && !hasPrice(row) && !row.isProse && !row.isGeneric;
-}
-
-/** True if the row looks like the second line of the drink above: "Wheat Beer", "Rioja". */
-function isSecondLine({ previous, row }: RowContext): boolean {
-  if (!previous || previous.isSectionTitle) return false;
-  if (isNearerPrevious(row)) return !isMoreProminent(row, previous);
-  return (
-    !row.isSectionTitle && !previous.isGeneric && isLarger(previous, row) && !isNearerNext(row)
-  );
 }
 
 /** True for a title with one price for the drinks under it: "Cans $4", or a tasting flight. */
@@ -75,11 +62,12 @@ function headsUnpricedDrinks({ row, next, afterNext, nearbyRows }: RowContext): 
 /** True if the row's words make it a heading: "On Tap", "Cans $4", "Rioja" above priced names. */
 export function isTitle(context: RowContext): boolean {
   const { row, next, afterNext } = context;
-  if (row.hasMarker || row.isProse || row.isDated || row.isField || isSecondLine(context))
-    return false;
+  if (row.hasMarker || row.isProse || row.isDated || row.isField) return false;
   if (hasPrice(row)) return headsUnpricedDrinks(context);
   if (row.isSectionTitle) return true;
   if (row.text.endsWith(':')) return hasPrice(next) || next?.isProse === true;
+  // "Red" above "Merlot": of two generic rows, the more specific one is the drink.
+  if (row.isGeneric && !row.hasDrinkTerm && next?.isGeneric && next.hasDrinkTerm) return true;
   return (row.isGeneric || row.isOffTopic) && hasPrice(next) && hasPrice(afterNext);
 }
 
@@ -108,18 +96,6 @@ function outranksNext({ row, next, nearbyRows }: RowContext): boolean {
   );
 }
 
-/** True if a few rows later, a wider space starts a group with a row that looks like this one. */
-function startsSpacedGroup({ row, laterRows }: RowContext): boolean {
-  const nextStart = laterRows.find(
-    (other) => isWiderPitch(other.pitchAbove, row.pitchBelow) || isMoreProminent(other, row),
-  );
-  return (
-    nextStart !== undefined &&
-    haveSameTypography(row, nextStart) &&
-    (row.isGeneric || !nextStart.isGeneric)
-  );
-}
-
 /** True if priced rows follow, and the space above the row is wider than theirs. */
 function interruptsPricedList({ previous, row, next, afterNext }: RowContext): boolean {
   if (!next || !hasPrice(next)) return false;
@@ -138,13 +114,10 @@ export function standsOut(context: RowContext): boolean {
   if (resemblesPricedRows(context)) return false;
 
   // The space under a heading is wide whatever follows, so there the rows below must decide.
-  const leadsNext = hasPrice(next) || outranksNext(context) || startsSpacedGroup(context);
+  const leadsNext = hasPrice(next) || outranksNext(context);
   if (!previous || previous.isSectionTitle) return leadsNext;
   if (interruptsPricedList(context)) return true;
   if (isMoreProminent(previous, row)) return leadsNext && isNearerNext(row);
   if (isNearerNext(row)) return true;
-
-  const wrapsPrevious =
-    haveSameTypography(previous, row) && isWiderPitch(previous.pitchAbove, row.pitchAbove);
-  return outranksNext(context) && !wrapsPrevious && !isNearerPrevious(row);
+  return outranksNext(context) && !isNearerPrevious(row);
 }

@@ -11,6 +11,7 @@ import { orderRows } from './orderRows';
 import { parseShelf } from './parseShelf';
 import { prepareLines } from './prepareLines';
 import { readFragments } from './readFragments';
+import { recoverDrinks } from './recoverDrinks';
 import { splitInlineNumbers } from './splitInlineNumbers';
 import { splitPricedLists } from './splitPricedLists';
 import { straightenLines } from './straightenLines';
@@ -32,5 +33,5 @@ export function parseMenuPage(
 
   const texts = splitInlineNumbers(attachFigures(fragments));
   const rows = splitPricedLists(orderRows(buildRows(describeCells(texts))));
-  return composeEntries(groupRows(rows));
+  return composeEntries(recoverDrinks(groupRows(rows)));
 }

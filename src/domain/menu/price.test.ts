@@ -8,6 +8,8 @@ test.each([
   ['Viña Alta € 28', 'Viña Alta', '€ 28'],
   ['Fjord Pils 89 kr', 'Fjord Pils', '89 kr'],
   ['Hauswein 24,-', 'Hauswein', '24,-'],
+  ['Old Quay 23 MP', 'Old Quay 23', 'MP'],
+  ['Stone Hill Merlot SOLD OUT', 'Stone Hill Merlot', 'SOLD OUT'],
   ['Grand Vin 1990 $1,250', 'Grand Vin 1990', '$1,250'],
   ['Stone Hill Merlot 9/34', 'Stone Hill Merlot', '9/34'],
   ['Stone Hill Merlot 9 | 34', 'Stone Hill Merlot', '9 | 34'],

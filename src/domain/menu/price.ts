@@ -22,6 +22,8 @@ const DECIMAL = /^\d{1,4}[.,]\d\d[+*]?$/;
 const SIGNED_AMOUNT = /^(?:[$£€]\d{1,4}(?:[.,]\d\d)?|\d{1,4}(?:[.,]\d\d)?€)$/;
 const STRENGTH_LABEL = /^(?:abv|alc|ibu)[.:]?$/i;
 const DIGITS = /^\d[\d.,–-]*[+*]?$/;
+/** Stands in place of a price. */
+const PRICE_NOTE = /(?:^| )(m\.?p\.?|mkt|p\.?o\.?a\.?|s\/m|market price|sold out)$/i;
 /** Bounds the work per word and per line. */
 const MAX_WORD_LENGTH = 40;
 const MAX_PRICE_WORD_COUNT = 16;
@@ -117,7 +119,11 @@ function splitInnerPrice(text: string): PricedText {
  */
 export function splitPrice(line: string): PricedText {
   const split = splitAtFirstPrice(line, isCertainPrice);
-  return split.price ? split : splitInnerPrice(split.text);
+  if (split.price) return split;
+  const note = PRICE_NOTE.exec(split.text);
+  return note
+    ? { text: split.text.slice(0, note.index), price: note[1] }
+    : splitInnerPrice(split.text);
 }
 
 /** Like `splitPrice`, for a page that prints prices as bare numbers: the last number is one. */

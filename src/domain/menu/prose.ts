@@ -10,6 +10,8 @@ const MIN_TASTING_WORD_COUNT = 3;
 /** "Crisp and refreshing". */
 const ADJECTIVE_PAIR = /^\p{L}+ (?:and|&) \p{Ll}+\.?$/u;
 const LONG_WORD = /\p{L}[\p{L}'’-]{3,}/gu;
+/** The case of a quoted name is the producer's choice. */
+const QUOTED_NAME = / [‘“«][^’”»]{2,40}[’”»]/g;
 const LOWERCASE_START = /^\p{Ll}/u;
 
 export function startsInLowercase(text: string): boolean {
@@ -18,7 +20,7 @@ export function startsInLowercase(text: string): boolean {
 
 export function readsAsProse(text: string, ownTokens: string[], isPageCased: boolean): boolean {
   const ownTokenSet = new Set(ownTokens);
-  const longWords = text.match(LONG_WORD) ?? [];
+  const longWords = text.replace(QUOTED_NAME, '').match(LONG_WORD) ?? [];
   const lowercaseCount = longWords.filter(
     (word) => startsInLowercase(word) && tokenizeText(word).some((token) => ownTokenSet.has(token)),
   ).length;

@@ -107,7 +107,7 @@ export function readFragments(
       (text !== '' && (analyzeWording(text).hasBrand || isKnownDrinkName(text)))
     ) {
       texts.push({ ...fragment, hasMarker: BULLET.test(line.text) });
-    } else if (/\d|\bN\.?V\b/.test(line.text)) {
+    } else if (price || /\d|\bN\.?V\b/.test(line.text)) {
       figures.push(fragment);
     }
   }

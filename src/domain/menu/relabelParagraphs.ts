@@ -81,6 +81,7 @@ function skipHeading(paragraph: Paragraph, peers: Paragraph[]): Paragraph {
   if (row?.label !== 'heading') return paragraph;
   // The one price is that of a whole section.
   if (hasPrice(row)) return [];
+  if (row.isGeneric && !row.hasDrinkTerm && otherRows[0]?.isGeneric) return otherRows;
   const startsAlike = ([first = row, ...rest]: Paragraph): boolean =>
     haveSameTypography(first, row) && (!row.isGeneric || rest.length >= otherRows.length);
   return holdsForMost(peers, startsAlike) ? paragraph : skipHeading(otherRows, peers);

@@ -31,6 +31,11 @@ export function namesWine(row: Wording): boolean {
   return row.hasGrape && !row.isGeneric && !row.isProse;
 }
 
+/** True if `row` has only the ends of cells that wrap in the table row `previous`. */
+export function wrapsCells(row: OrderedRow, previous: OrderedRow): boolean {
+  return previous.cells.length > row.cells.length && !hasPrice(row) && !row.isDated;
+}
+
 /** Returns `rows[index]` and the rows around it in reading order. */
 export function findNearbyRows<T extends OrderedRow>(rows: T[], index: number): T[] {
   return sliceWindow(rows, index, ROW_WINDOW_RADIUS);

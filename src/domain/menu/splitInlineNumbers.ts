@@ -34,7 +34,7 @@ function usesBarePrices(splits: PricedText[], fragments: Fragment[]): boolean {
   if (splits.length + otherCount < minCount) return false;
   const certainCount = splits.filter((split) => !mayBeInName(split)).length;
   // Whiskies end in ages on a page that prints its prices in another way.
-  if (otherCount >= splits.length && certainCount <= splits.length / 2) return false;
+  if (otherCount >= splits.length && certainCount <= otherCount / 2) return false;
   return certainCount >= (splits.length > fragments.length / 2 ? 1 : MIN_PATTERN_COUNT);
 }
 

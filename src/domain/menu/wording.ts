@@ -11,7 +11,7 @@ import {
   SECTION_WORDS,
   TASTING_WORDS,
 } from './menuWords';
-import { listsFlavors, readsAsProse, startsInLowercase } from './prose';
+import { listsFlavors, readsAsProse } from './prose';
 
 /** What a line's words say about its role, apart from where it stands on the page. */
 export interface Wording {
@@ -32,8 +32,6 @@ export interface Wording {
   hasOffTopicWord: boolean;
   /** Small print about the venue: "Corkage $25". */
   isNotice: boolean;
-  /** States one fact after a label, or a blend: "Hops: Citra", "80% Merlot". */
-  isField: boolean;
   /** Reads as a sentence or the end of one. */
   isProse: boolean;
 }
@@ -45,8 +43,6 @@ const NOTICE_FORMS = [
   /^(?:page|seite|p[aá]gina|(?:mon|tues|wednes|thurs|fri|satur|sun)day,?)(?:$| \d)/i,
 ];
 const ALCOHOL_FREE = /^(?:non|sin|sans|senza|sem)[ -]alco|^alkoholfr/i;
-const FIELD_LABEL = /^\p{L}{3,}(?: \p{L}+)?: \p{L}|^(?:[2-9]\d|100) ?% ?\p{L}/u;
-const DESCRIPTION_SEPARATOR = / [-–—|] /;
 
 /** True if `text` stops in mid-phrase, so that the next line must continue it. */
 export function endsInConnective(text: string): boolean {
@@ -96,27 +92,8 @@ export function analyzeWording(text: string, isPageCased = true): Wording {
     isNotice:
       !hasDrinkTerm &&
       (countTokens(tokens, NOTICE_WORDS) > 0 || NOTICE_FORMS.some((form) => form.test(text))),
-    isField: FIELD_LABEL.test(text),
     isProse:
       (!isGeneric && readsAsProse(text, ownTokens, isPageCased)) ||
       (!hasDrinkTerm && listsFlavors(nameTokens)),
   };
-}
-
-/** Splits "Alamos Malbec – rich, with notes of plum" into the name and its description. */
-export function splitDescription(
-  line: string,
-  isPageCased: boolean,
-): { text: string; description?: string } {
-  const separator = DESCRIPTION_SEPARATOR.exec(line);
-  if (!separator) return { text: line };
-  const text = line.slice(0, separator.index);
-  const description = line.slice(separator.index + separator[0].length);
-  const isName =
-    /\p{L}{3}/u.test(text) &&
-    !(isPageCased && startsInLowercase(text)) &&
-    !analyzeWording(text, isPageCased).isProse;
-  return isName && analyzeWording(description, isPageCased).isProse
-    ? { text, description }
-    : { text: line };
 }

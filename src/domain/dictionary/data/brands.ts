@@ -10,7 +10,7 @@ export const BRANDS: Record<Category, string> = {
     Penfolds, Perrier-Jouët, Piper-Heidsieck, Pol Roger, Rombauer, Ruinart, Sassicaia, Silver Oak,
     Taittinger, Tignanello, Vega Sicilia, Veuve Clicquot, Whispering Angel, Yellow Tail`,
   beer: `
-    1664, 6X, Affligem, Alhambra, Allagash, Amstel, Angry Orchard, Asahi, Aspall, Augustiner,
+    1664, 6X, 805, Affligem, Alhambra, Allagash, Amstel, Angry Orchard, Asahi, Aspall, Augustiner,
     Ayinger, Ballast Point, Beavertown, Beck's, Becks, Bell's, Bintang, Bitburger, Blue Moon,
     Boddingtons, Brahma, BrewDog, Brugse Zot, Bud, Bud Light, Budvar, Budweiser, Bulmers, Busch,
     Camden Hells, Cantillon, Carling, Carlsberg, Carlton Draught, Castlemaine, Chimay, Chouffe,
@@ -29,7 +29,7 @@ export const BRANDS: Record<Category, string> = {
     Sagres, Sam Adams, Samuel Adams, Samuel Smith, San Miguel, Sapporo, Schöfferhofer, Shiner,
     Shock Top, Sierra Nevada, Singha, Smithwick's, Somersby, Spaten, Staropramen, Stella Artois,
     Stiegl, Strongbow, Super Bock, SweetWater, Tecate, Tegernseer, Tennent's, Tennents, Thatchers,
-    Thornbridge, Timothy Taylor, Tröegs, Tsingtao, Tuborg, Tyskie, Urquell, Vedett, Veltins,
+    Thornbridge, Timothy Taylor, Tröegs, Tsingtao, Tuborg, Tyskie, Urquell, VB, Vedett, Veltins,
     Voll-Damm, Warsteiner, Weihenstephaner, Westmalle, White Claw, Yuengling, Żywiec`,
   spirit: `
     Aberfeldy, Aberlour, Absolut, Angel's Envy, Aperol, Appleton, Ardbeg, Auchentoshan, Averna,
