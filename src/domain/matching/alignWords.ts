@@ -4,7 +4,16 @@ import { getWordTerms, isInitial, isProper, isSignificant, type Word } from './w
 
 const DIGIT = /\d/;
 /** The share of a word's letters that OCR may have misread. */
-const MAX_MISREAD_SHARE = 0.25;
+const MAX_MISREAD_SHARE = 0.3;
+/** Two names may be alike, but an unknown word that is like "Brown" is seldom another word. */
+const MAX_MISREAD_SHARE_OF_KNOWN_WORD = 0.4;
+
+/** OCR reads one letter as two that have its shape: "ii" for ü, "fi" for ñ, "rn" for m. */
+function haveSameShape({ foldedToken: read }: Word, { foldedToken: token }: Word): boolean {
+  const foldShapes = (text: string): string =>
+    text.replaceAll('ii', 'u').replaceAll('fi', 'n').replaceAll('rn', 'm');
+  return read[0] === token[0] && foldShapes(read) === foldShapes(token);
+}
 
 /** Two dictionary words are synonyms ("Shiraz", "Syrah") or different, never a misspelling. */
 function isMisspelling(first: Word, second: Word): boolean {
@@ -32,28 +41,34 @@ function isDamagedForm(read: Word, word: Word, precedesSharedWord: boolean): boo
   const [readToken, token] = [read.foldedToken, word.foldedToken];
   if (!(isProper(read) || isInitial(read)) || DIGIT.test(word.token)) return false;
   if (token.startsWith(readToken)) return precedesSharedWord;
-  return distance(readToken, token) <= MAX_MISREAD_SHARE * token.length;
+  const maxShare = isProper(word) ? MAX_MISREAD_SHARE : MAX_MISREAD_SHARE_OF_KNOWN_WORD;
+  return distance(readToken, token) <= maxShare * Math.max(token.length, readToken.length);
 }
 
 /**
- * Adds to `sharedWords` the last unmatched word of a name, if the line has a damaged form of it.
- * The words that did match make that safe, where the likeness alone would not be.
+ * Adds to `sharedWords` the unmatched words of a name, if the line has a damaged form of each. The
+ * words that did match make that safe, where the likeness alone would not be.
  */
-export function alignDamagedWord(
+export function alignDamagedWords(
   nameWords: readonly Word[],
   lineWords: readonly Word[],
   sharedWords: Set<Word>,
 ): void {
   const significantWords = nameWords.filter(isSignificant);
-  const [word, ...otherWords] = significantWords.filter((other) => !sharedWords.has(other));
-  const isIdentified = significantWords.some((other) => other !== word && isProper(other));
-  if (!word || otherWords.length > 0 || !isIdentified) return;
-  const read = lineWords.find(
-    (other, index) =>
-      !sharedWords.has(other) &&
-      isDamagedForm(other, word, sharedWords.has(lineWords[index + 1] ?? other)),
-  );
-  if (read) sharedWords.add(word).add(read);
+  const missingWords = significantWords.filter((word) => !sharedWords.has(word));
+  if (missingWords.length > significantWords.length / 2) return;
+  const isIdentified = significantWords.some((word) => isProper(word) && sharedWords.has(word));
+  const findReading = (word: Word): Word | undefined =>
+    lineWords.find((read, index) => {
+      if (sharedWords.has(read)) return false;
+      if (haveSameShape(read, word)) return true;
+      return (
+        isIdentified && isDamagedForm(read, word, sharedWords.has(lineWords[index + 1] ?? read))
+      );
+    });
+  const readings = missingWords.flatMap((word) => findReading(word) ?? []);
+  if (readings.length < missingWords.length) return;
+  for (const word of [...missingWords, ...readings]) sharedWords.add(word);
 }
 
 function subtractWords(words: readonly Word[], otherWords: readonly Word[]): Word[] {

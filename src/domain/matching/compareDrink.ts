@@ -1,11 +1,12 @@
 import type { Drink } from '../drink';
-import { getDrinkFeatures, type Feature } from '../taste/features';
-import { alignDamagedWord, alignWords } from './alignWords';
+import { expandTerms, getDrinkFeatures, type Feature } from '../taste/features';
+import { alignDamagedWords, alignWords } from './alignWords';
+import { findOptionalWords } from './flagships';
 import type { LineWords } from './lineWords';
 import { removeFigures } from './removeFigures';
-import { isProper, isSignificant, readWords, type Word } from './words';
+import { getWordTerms, isProper, isSignificant, readWords, type Word } from './words';
 
-/** Fewer proper words than this could name any producer's drink. */
+/** With fewer proper words left, the omitted ones may be part of the drink's own name. */
 const MIN_STANDALONE_WORD_COUNT = 2;
 const CRU_TOKENS = ['premier', 'grand', 'cru'];
 
@@ -31,28 +32,22 @@ export interface Comparison {
  */
 function countOmittedProducerWords(nameWords: Word[], sharedWords: ReadonlySet<Word>): number {
   const count = nameWords.findIndex((word) => isSignificant(word) && sharedWords.has(word));
-  const isOmittedProducer =
-    count > 0 &&
-    nameWords.slice(0, count).filter(isSignificant).every(isProper) &&
-    nameWords.slice(count).filter(isProper).length >= MIN_STANDALONE_WORD_COUNT;
-  return isOmittedProducer ? count : 0;
+  const omittedWords = nameWords.slice(0, Math.max(count, 0)).filter(isSignificant);
+  const minWordCount =
+    omittedWords[0]?.isBrand && !nameWords[count]?.isBrand ? 1 : MIN_STANDALONE_WORD_COUNT;
+  const ownWords = nameWords.slice(count).filter(isProper);
+  return count > 0 && omittedWords.every(isProper) && ownWords.length >= minWordCount ? count : 0;
 }
 
-/**
- * Returns the line's words without the rank of a vineyard that the drink's name has too. A vineyard
- * has one rank, so "Volnay 1er Cru Champans, Lafarge" is "Lafarge Volnay Champans".
- */
-function omitVineyardRank({ phrases, words }: LineWords, sharedWords: ReadonlySet<Word>): Word[] {
-  if (!words.some(({ token }) => token === 'cru')) return words;
-  const isSharedName = (word?: Word): boolean =>
-    word !== undefined && isProper(word) && sharedWords.has(word);
-  const nameStarts = phrases.flatMap((phrase) =>
-    phrase.words
+/** Counts the runs of shared name words in `phrases`. */
+function countSharedNames(phrases: Word[][], sharedWords: ReadonlySet<Word>): number {
+  const isName = (word?: Word): boolean =>
+    (word?.role === 'proper' || word?.role === 'keyword') && sharedWords.has(word);
+  return phrases.flatMap((words) =>
+    words
       .filter(isSignificant)
-      .filter((word, index, all) => isSharedName(word) && !isSharedName(all[index - 1])),
-  );
-  // One of the shared names is the producer's.
-  return nameStarts.length > 1 ? words.filter(({ token }) => !CRU_TOKENS.includes(token)) : words;
+      .filter((word, index, all) => isName(word) && !isName(all[index - 1])),
+  ).length;
 }
 
 function findExtraWords(words: Word[], drink: Drink, features: readonly Feature[]): Word[] {
@@ -73,26 +68,34 @@ export function compareDrink(lineWords: LineWords, drink: Drink): Comparison {
   const drinkWords = [...nameWords, ...producerWords];
   const listedWords = [...words, ...contextWords];
   const sharedWords = alignWords(drinkWords, listedWords);
-  alignDamagedWord(drinkWords, listedWords, sharedWords);
+  alignDamagedWords(drinkWords, listedWords, sharedWords);
   if (producerWords.length === 0) {
     producerWords = nameWords.splice(0, countOmittedProducerWords(nameWords, sharedWords));
   }
-  const isUnshared = (word: Word): boolean => !sharedWords.has(word);
-  const features = getDrinkFeatures(drink);
+  const optionalWords = findOptionalWords(nameWords, sharedWords, drink.category);
+  const isDifferent = (word: Word): boolean =>
+    !sharedWords.has(word) && !optionalWords.some(({ token }) => token === word.token);
+  // A second name is a vineyard's, and it has one rank: "Volnay 1er Cru Champans, Lafarge".
+  const isVineyardRank = ({ token }: Word): boolean =>
+    CRU_TOKENS.includes(token) &&
+    [[producerWords, nameWords], lineWords.phrases.map((phrase) => phrase.words)].some(
+      (phrases) => countSharedNames(phrases, sharedWords) > 1,
+    );
+  const features = [...getDrinkFeatures(drink), ...expandTerms(getWordTerms(optionalWords))];
   return {
     lineWords,
     features,
     nameWords,
     producerWords,
     sharedWords,
-    missingWords: nameWords.filter(isSignificant).filter(isUnshared),
+    missingWords: nameWords.filter(isSignificant).filter(isDifferent),
     extraWords: findExtraWords(
-      omitVineyardRank(lineWords, sharedWords).filter(isUnshared),
+      words.filter((word) => isDifferent(word) && !isVineyardRank(word)),
       drink,
       features,
     ),
     hasQuotedName: lineWords.phrases.some(
-      (phrase) => phrase.isQuoted && !phrase.words.filter(isSignificant).some(isUnshared),
+      (phrase) => phrase.isQuoted && !phrase.words.filter(isSignificant).some(isDifferent),
     ),
   };
 }

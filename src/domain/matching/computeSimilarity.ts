@@ -13,6 +13,8 @@ const MISSING_MINOR_WORD_WEIGHT = 0.175;
 const REMARK_WORD_WEIGHT = 0.25;
 /** A long remark is no more evidence of another drink than a short one. */
 const MAX_REMARK_WEIGHT = 0.35;
+/** What OCR makes of an ornament or small print: two letters, or a digit among letters. */
+const NOISE = /^(?![ivx]+$)[a-z]{2}$|^(?=.*\d)(?:\d*[a-z]){3}/;
 
 /** Returns the words of the line that would make it another drink if they were extra. */
 function findNamingWords(comparison: Comparison): Word[] {
@@ -50,12 +52,14 @@ function computeExtraWeight(comparison: Comparison): number {
   for (const word of comparison.extraWords) {
     if (isAnnotation(word, comparison)) continue;
     if (namingWords.includes(word)) {
-      nameWeight += 1;
+      nameWeight += NOISE.test(word.token) ? MAX_REMARK_WEIGHT : 1;
     } else if (!word.term && !isTown(word, words) && word.token.length > MAX_CODE_LENGTH) {
       remarkWeight += REMARK_WORD_WEIGHT;
     }
   }
-  return nameWeight + Math.min(remarkWeight, MAX_REMARK_WEIGHT);
+  // After a brand alone, several unknown words name one of its drinks: "Pol Roger, Winston Churchill".
+  const isBrandAlone = words.every((word) => word.isBrand === comparison.sharedWords.has(word));
+  return nameWeight + (isBrandAlone ? remarkWeight : Math.min(remarkWeight, MAX_REMARK_WEIGHT));
 }
 
 function sumWeights(words: readonly Word[], minorWeight: number): number {
@@ -76,6 +80,10 @@ export function computeSimilarity(comparison: Comparison): number {
   const countedWords = [...nameWords, ...producerWords].filter(isCounted);
   const distinctWords = [...new Map(countedWords.map((word) => [word.token, word])).values()];
   const sharedWeight = sumWeights(distinctWords, SHARED_MINOR_WORD_WEIGHT);
-  const missingWeight = sumWeights(missingWords, MISSING_MINOR_WORD_WEIGHT);
+  // "Cabernet Sauvignon" is left out as easily as "Merlot".
+  const omissions = missingWords.filter(
+    ({ term }, index) => !term || term !== missingWords[index - 1]?.term,
+  );
+  const missingWeight = sumWeights(omissions, MISSING_MINOR_WORD_WEIGHT);
   return sharedWeight / (sharedWeight + missingWeight + computeExtraWeight(comparison));
 }

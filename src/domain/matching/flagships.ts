@@ -1,18 +1,21 @@
-/** By the last token of a brand, the words that only say that its best-known drink is meant. */
-const FLAGSHIP_SUFFIXES = new Map([
-  ['asahi', ['super', 'dry']],
-  ['clicquot', ['ponsardin', 'yellow', 'label']],
-  ['corona', ['extra']],
-  ['daniels', ['old', 'no', '7']],
-  ['kronenbourg', ['1664']],
-  ['modelo', ['especial']],
-  ['pacifico', ['clara']],
-  ['peroni', ['nastro', 'azzurro']],
-  ['stella', ['artois']],
-  ['titos', ['handmade']],
-]);
+import { FLAGSHIPS } from '../dictionary/data/flagships';
+import type { Category } from '../drink';
+import { isSpelledBy } from './alignWords';
+import { readWords, type Word } from './words';
 
-/** Returns the tokens that `tokens` name the same drink without: "extra" for Corona Extra. */
-export function findFlagshipTokens(tokens: readonly string[]): readonly string[] {
-  return FLAGSHIP_SUFFIXES.get(tokens.find((token) => FLAGSHIP_SUFFIXES.has(token)) ?? '') ?? [];
+/** Returns the words that a line and `nameWords` may differ by, as one flagship: "Extra" for Corona. */
+export function findOptionalWords(
+  nameWords: Word[],
+  sharedWords: ReadonlySet<Word>,
+  category: Category,
+): Word[] {
+  const key = [...sharedWords].find(({ token }) => FLAGSHIPS.has(token))?.token;
+  if (!key) return [];
+  const words = readWords(`${key}, ${FLAGSHIPS.get(key)}`, category);
+  const ownWords = nameWords.filter(({ term }) => !term);
+  if (!isSpelledBy(ownWords, words)) return [];
+  // "Guinness Blonde" shares the brand's words, but not its style.
+  const styleWords = nameWords.filter(({ term }) => term?.kind === 'style');
+  const hasSameStyle = isSpelledBy(styleWords, words);
+  return words.filter(({ term }) => hasSameStyle || !term);
 }

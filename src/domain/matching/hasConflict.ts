@@ -15,8 +15,9 @@ import {
 } from './words';
 
 const LOWERCASE_WORD = /(?:^|\s)\p{Ll}{4}/u;
+const STYLE_QUALIFIERS = ['double', 'imperial', 'session', 'triple'];
 
-/** Glenfiddich 12 is not Glenfiddich 18, nor plain Glenfiddich. */
+/** Glenfiddich 12 is not Glenfiddich 18, nor plain Glenfiddich. A 0.0 is another drink too. */
 function hasNumberConflict({
   lineWords,
   nameWords,
@@ -24,20 +25,32 @@ function hasNumberConflict({
   extraWords,
 }: Comparison): boolean {
   if (nameWords.some(isNumber)) return missingWords.some(isNumber);
-  return lineWords.category === 'spirit' && extraWords.some(isNumber);
+  const isAlcoholFree = extraWords.filter(({ token }) => token === '0').length > 1;
+  return isAlcoholFree || (lineWords.category === 'spirit' && extraWords.some(isNumber));
 }
 
 /** Reserva is not Gran Reserva. The "Extra" of an added "Extra Brut" only describes the drink. */
 function hasQualifierConflict(comparison: Comparison): boolean {
-  const { nameWords, missingWords, extraWords, hasQuotedName } = comparison;
+  const { lineWords, nameWords, sharedWords, missingWords, extraWords, hasQuotedName } = comparison;
   if (missingWords.some(isQualifier)) return true;
-  const extraQualifiers = extraWords.filter(isQualifier);
-  // A cuvée or a vineyard has one classification, but it can come in two colors.
-  if (hasQuotedName && !nameWords.some(isQualifier)) {
-    return getWordTerms(extraQualifiers).some(isWineColor);
-  }
   const addedTerms = getWordTerms(extraWords.filter((word) => !isQualifier(word)));
-  return extraQualifiers.some(({ term }) => !term || !addedTerms.includes(term));
+  return extraWords.filter(isQualifier).some((qualifier) => {
+    const { term } = qualifier;
+    const earlierWords = lineWords.words.slice(0, lineWords.words.indexOf(qualifier));
+    // A cuvée has one classification. A color after its name, unlike one before, marks a variant.
+    if (hasQuotedName && !nameWords.some(isQualifier)) {
+      return (
+        term &&
+        isWineColor(term) &&
+        earlierWords.some((word) => isProper(word) && sharedWords.has(word))
+      );
+    }
+    // Tap lists print a style with its family first: "IPA - Imperial".
+    const continuesStyle =
+      STYLE_QUALIFIERS.includes(qualifier.token) &&
+      earlierWords.some((word) => word.term?.category === 'beer' && extraWords.includes(word));
+    return !continuesStyle && !(term && addedTerms.includes(term));
+  });
 }
 
 /** The name's qualifier is on the next line, beside another: "Muga", then "Gran Reserva". */

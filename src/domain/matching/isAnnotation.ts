@@ -3,7 +3,7 @@ import { isDictionaryFeature } from '../taste/features';
 import { isSpelledBy } from './alignWords';
 import type { Comparison } from './compareDrink';
 import { findMisreadTerms } from './findMisreadTerms';
-import { OPTIONAL_WORDS, STATE_CODES } from './vocabulary';
+import { CITIES, OPTIONAL_WORDS, STATE_CODES } from './vocabulary';
 import { getWordTerms, isInitial, isNumber, isTown, type Word } from './words';
 
 /** True for a second region, or a narrower beer style, after the whole name: "Cava Penedès". */
@@ -20,13 +20,15 @@ function restatesName(term: Term, { lineWords: { words }, nameWords }: Compariso
 /** True for a grape, style or region where the drink has none. */
 function addsAspect(
   term: Term,
-  { lineWords: { words }, features, sharedWords }: Comparison,
+  { lineWords: { words }, features, nameWords, sharedWords }: Comparison,
 ): boolean {
   const otherTokens = words.filter((word) => word.term !== term).map(({ token }) => token);
   // "Cream" turns a logged "Ale" into another style.
-  const altersName = words.some(
-    (word) => word.term === term && sharedWords.has(word) && !otherTokens.includes(word.token),
-  );
+  const altersName =
+    nameWords.some((word) => word.term) &&
+    words.some(
+      (word) => word.term === term && sharedWords.has(word) && !otherTokens.includes(word.token),
+    );
   const knownAspects = features.filter(isDictionaryFeature).map(getAspect);
   return !altersName && !knownAspects.includes(getAspect(term));
 }
@@ -69,7 +71,15 @@ function isBinOrPrice(
 /** After a wine, the word before a country is as often a vineyard as a town. */
 function isOrigin(word: Word, { lineWords: { words, category } }: Comparison): boolean {
   if (STATE_CODES.has(word.token)) return word === words.at(-1);
+  if (CITIES.has(word.token)) return word !== words[0];
   return category === 'beer' && followsStyle(word, words) && isTown(word, words);
+}
+
+/** True for the brand of a drink that was logged without one: "Ballast Point" for "Sculpin". */
+function isOmittedBrand(word: Word, { nameWords, producerWords }: Comparison): boolean {
+  return (
+    word.isBrand === true && producerWords.length === 0 && !nameWords.some(({ isBrand }) => isBrand)
+  );
 }
 
 /** True for an extra word that adds information about the drink, without naming another. */
@@ -77,5 +87,10 @@ export function isAnnotation(word: Word, comparison: Comparison): boolean {
   if (OPTIONAL_WORDS.has(word.token)) return true;
   if (word.term) return fitsDrink(word.term, comparison);
   if (isNumber(word)) return isBinOrPrice(word, comparison);
-  return isInitial(word) || isOrigin(word, comparison) || isMisreadTerm(word, comparison);
+  return (
+    isInitial(word) ||
+    isOrigin(word, comparison) ||
+    isOmittedBrand(word, comparison) ||
+    isMisreadTerm(word, comparison)
+  );
 }

@@ -21,7 +21,7 @@ export const COMPANY_WORDS = toWordSet(`
 /** Appellation classes, dietary marks and packaging: they never tell two drinks apart. */
 const LISTING_WORDS = toWordSet(`
   aoc aop ava bin bio bottled can cans cuvee dac dg disg doc doca docg dop draft draught fass fut
-  gf gutswein igp igt keg list magnum menu monopole nv organic pression qba qualitatswein spina
+  gf gutswein igp igt keg list magnum menu monopole mv nv organic pression qba qualitatswein spina
   vdf vdp ve vegan vegetarian vg vin vino vinos vins vqa
 `);
 
@@ -36,17 +36,26 @@ export const STATE_CODES = toWordSet(`
   vt wa wi wy
 `);
 
+/** Cities that menus give as a drink's origin, often without a state or a country. */
+export const CITIES = toWordSet(`
+  amsterdam antwerp asheville athens atlanta austin bamberg barcelona belfast berlin boston bremen
+  bristol brooklyn bruges brussels chicago chico cologne copenhagen cork denver dublin edinburgh
+  epernay glasgow hamburg istanbul koln leeds leuven lisbon london louisville madrid manchester
+  melbourne milan milwaukee montreal munchen munich osaka oslo paris petaluma plzen portland prague
+  reims rome rotterdam salzburg seattle stockholm sydney tokyo toronto vancouver
+`);
+
 /** Words that tell a producer's drinks apart, even where the rest of the name is the same. */
 export const QUALIFIERS = toWordSet(`
-  anejo auslese barrel black blue classico crianza cru ddh double extra feinherb gold gran grand
-  imperial kabinett light nitro platinum premier reposado reserva reserve riserva roble rosado
-  rosato rose session silver spatlese superieur superiore triple villages vs vsop xo zero
+  af anejo auslese ba barrel black blue classico crianza cru ddh double extra feinherb gg gold gran
+  grand imperial kabinett light na nitro platinum premier reposado reserva reserve riserva roble
+  rosado rosato rose session silver spatlese superieur superiore triple villages vs vsop xo zero
 `);
 
 /** Words that a menu adds to the standard version of a drink: "Bombay Original Dry". */
 export const OPTIONAL_WORDS = toWordSet(`
-  biodynamic classic dry label metodo naturtrub original premium proprietary sec secco seco split
-  style sustainable traditional trocken vintage
+  biodynamic classic dry label lie metodo naturtrub neat original premium proprietary sec secco
+  seco split style sustainable traditional trocken vintage
 `);
 
 const FILLERS = new Set([...CONNECTIVES, ...COMPANY_WORDS, ...LISTING_WORDS, ...NATIONALITIES]);

@@ -4,7 +4,6 @@ import { isDescriptor, type Term } from '../dictionary/term';
 import type { Category } from '../drink';
 import { isServing } from '../menu/figures';
 import { foldConfusables } from './compareTokens';
-import { findFlagshipTokens } from './flagships';
 import { repairTokens } from './repairTokens';
 import { tokenizeName } from './tokenizeName';
 import { isFiller, QUALIFIERS, STATE_CODES } from './vocabulary';
@@ -22,6 +21,8 @@ export interface Word {
   role: WordRole;
   /** The grape, style or region that the word is part of. */
   term?: Term;
+  /** The word is part of a brand that the dictionary knows. */
+  isBrand?: boolean;
 }
 
 const NUMBER = /^\d+$/;
@@ -43,14 +44,14 @@ export function readWords(text: string, category: Category): Word[] {
   for (const { term, startIndex, endIndex } of findTerms(tokens, category)) {
     terms.fill(term, startIndex, endIndex);
   }
-  const flagshipTokens = findFlagshipTokens(tokens);
   return tokens.map((token, index) => {
     const term = terms[index];
     return {
       token,
       foldedToken: foldConfusables(token),
-      role: flagshipTokens.includes(token) ? 'filler' : getRole(token, category, term),
+      role: getRole(token, category, term),
       term: term && isDescriptor(term) ? term : undefined,
+      isBrand: term?.kind === 'brand',
     };
   });
 }
