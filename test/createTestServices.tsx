@@ -2,8 +2,11 @@ import { Switch, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createDialogAuthenticator } from '../dev/stand-ins/dialogAuthenticator';
 import { createDirectoryCloudStorage } from '../dev/stand-ins/directoryCloudStorage';
+import { createFakeNameRefiner } from '../dev/stand-ins/fakeNameRefiner';
 import { createManualLifecycle } from '../dev/stand-ins/manualLifecycle';
+import { createManualNetwork } from '../dev/stand-ins/manualNetwork';
 import { webCrypto } from '../dev/stand-ins/webCrypto';
+import { createLinkQueue } from '../src/services/links';
 import { createFakeDialogs } from './fakes/fakeDialogs';
 import { createPickedPhoto, createStorageServices } from './testJournal';
 
@@ -27,9 +30,13 @@ export async function createTestServices() {
     documentPicker: { pickDocument: jest.fn(async () => undefined) },
     haptics: { playFeedback: jest.fn() },
     lifecycle: createManualLifecycle(),
+    links: createLinkQueue(),
+    nameRefiner: createFakeNameRefiner(),
+    network: createManualNetwork(),
     photoPicker: { pickImages: jest.fn(pickOneImage), cropImage: jest.fn(pickOneImage) },
     SafeAreaProvider,
     sharing: { shareText: jest.fn(), shareFile: jest.fn(async () => undefined) },
+    splashScreen: { hideSplash: jest.fn() },
     Switch,
     systemSettings: { openAppSettings: jest.fn() },
     textRecognizer: { recognizeText: jest.fn() },

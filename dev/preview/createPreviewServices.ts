@@ -1,12 +1,16 @@
 import { systemClock } from '../../src/services/clock';
+import { createConfiguredRefiner } from '../../src/services/httpNameRefiner';
+import { createLinkQueue, type LinkQueue } from '../../src/services/links';
 import type { Services } from '../../src/services/services';
 import { createDialogAuthenticator } from '../stand-ins/dialogAuthenticator';
 import { createDirectoryCloudStorage } from '../stand-ins/directoryCloudStorage';
+import { createFakeNameRefiner } from '../stand-ins/fakeNameRefiner';
 import { createManualLifecycle, type ManualLifecycle } from '../stand-ins/manualLifecycle';
 import { StorageFaults } from '../stand-ins/StorageFaults';
 import { webCrypto } from '../stand-ins/webCrypto';
 import { webRandom } from '../stand-ins/webRandom';
 import { createPreviewDocumentPicker, downloadFile } from './browserFiles';
+import { createBrowserNetwork } from './browserNetwork';
 import { PhoneSafeAreaProvider } from './PhoneFrame';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { createPreviewDialogs, type PreviewDialogs } from './previewDialogs';
@@ -21,6 +25,7 @@ export interface PreviewServices extends Services {
   dialogs: PreviewDialogs;
   faults: StorageFaults;
   lifecycle: ManualLifecycle;
+  links: LinkQueue;
 }
 
 /** A hidden browser tab counts as the background. */
@@ -53,6 +58,9 @@ export async function createPreviewServices(storageName: string): Promise<Previe
     fileSystem,
     haptics: { playFeedback: () => undefined },
     lifecycle: createTabLifecycle(),
+    links: createLinkQueue(),
+    nameRefiner: createConfiguredRefiner(systemClock) ?? createFakeNameRefiner(),
+    network: createBrowserNetwork(),
     photoPicker: createPreviewPhotoPicker(fileSystem, dialogs),
     random: webRandom,
     SafeAreaProvider: PhoneSafeAreaProvider,
@@ -60,6 +68,7 @@ export async function createPreviewServices(storageName: string): Promise<Previe
       shareText: (message) => void dialogs.showAlert({ title: 'Share sheet', message }),
       shareFile: (uri) => downloadFile(fileSystem, uri),
     },
+    splashScreen: { hideSplash: () => undefined },
     Switch: PreviewSwitch,
     systemSettings: {
       openAppSettings: () => void dialogs.showAlert({ title: 'An iPhone opens Settings here' }),

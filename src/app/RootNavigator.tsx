@@ -5,6 +5,8 @@ import { ImportBackupScreen } from '../features/backup/ImportBackupScreen';
 import { RecentlyDeletedScreen } from '../features/backup/RecentlyDeletedScreen';
 import { RestoreJournalScreen } from '../features/backup/RestoreJournalScreen';
 import { CaptureScreen } from '../features/capture/CaptureScreen';
+import { ImportFileScreen } from '../features/import/ImportFileScreen';
+import { ImportGuideScreen } from '../features/import/ImportGuideScreen';
 import { FeatureMomentsScreen } from '../features/journal/FeatureMomentsScreen';
 import { FiltersScreen } from '../features/journal/FiltersScreen';
 import { MomentDetailScreen } from '../features/moment/MomentDetailScreen';
@@ -22,13 +24,20 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="MomentDetail" component={MomentDetailScreen} />
+      <Stack.Screen
+        name="MomentDetail"
+        component={MomentDetailScreen}
+        // From iOS 26, the back swipe can start anywhere, and would take a drag on the stars.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="FeatureMoments" component={FeatureMomentsScreen} />
       <Stack.Screen name="ScanReview" component={ScanReviewScreen} />
       <Stack.Screen name="ScanResults" component={ScanResultsScreen} />
       <Stack.Screen name="TagsAndPeople" component={TagsAndPeopleScreen} />
       <Stack.Screen name="ExportBackup" component={ExportBackupScreen} />
       <Stack.Screen name="ImportBackup" component={ImportBackupScreen} />
+      <Stack.Screen name="ImportGuide" component={ImportGuideScreen} />
+      <Stack.Screen name="ImportFile" component={ImportFileScreen} />
       <Stack.Screen name="RestoreJournal" component={RestoreJournalScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

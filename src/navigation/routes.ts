@@ -34,6 +34,9 @@ export type RootStackParamList = {
   ExportBackup: undefined;
   /** `document` is the chosen file, which the screen deletes. */
   ImportBackup: { document: PickedDocument };
+  /** Explains how to get a file from another app, and opens the file picker. */
+  ImportGuide: undefined;
+  ImportFile: { document: PickedDocument };
   RestoreJournal: undefined;
   RecentlyDeleted: undefined;
   About: undefined;

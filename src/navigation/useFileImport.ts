@@ -1,7 +1,7 @@
 import { useServices } from '../services/useServices';
 import { useRootNavigation } from './useRootNavigation';
 
-type ImportRouteName = 'ImportBackup';
+type ImportRouteName = 'ImportBackup' | 'ImportFile';
 
 /** Returns a function that opens the file picker, then the screen that imports the chosen file. */
 export function useFileImport(): (routeName: ImportRouteName) => void {

@@ -1,9 +1,13 @@
 import { Switch } from 'react-native';
 import { systemClock } from '../services/clock';
+import { createConfiguredRefiner } from '../services/httpNameRefiner';
 import type { Services } from '../services/services';
 import { createDeviceCloudStorage } from './createDeviceCloudStorage';
 import { createDeviceDatabase } from './createDeviceDatabase';
+import { createDeviceLinks } from './createDeviceLinks';
+import { createDeviceNetwork } from './createDeviceNetwork';
 import { createDevicePhotoPicker } from './createDevicePhotoPicker';
+import { createDeviceSplashScreen } from './createDeviceSplashScreen';
 import { deviceAuthenticator } from './deviceAuthenticator';
 import { deviceCrypto } from './deviceCrypto';
 import { DeviceDatePicker } from './DeviceDatePicker';
@@ -32,10 +36,14 @@ export function createDeviceServices(): Services {
     fileSystem: deviceFileSystem,
     haptics: deviceHaptics,
     lifecycle: deviceLifecycle,
+    links: createDeviceLinks(),
+    nameRefiner: createConfiguredRefiner(systemClock),
+    network: createDeviceNetwork(),
     photoPicker: createDevicePhotoPicker(),
     random: deviceRandom,
     SafeAreaProvider: DeviceSafeAreaProvider,
     sharing: deviceSharing,
+    splashScreen: createDeviceSplashScreen(),
     Switch,
     systemSettings: deviceSystemSettings,
     textRecognizer: deviceTextRecognizer,

@@ -11,9 +11,13 @@ import type { DocumentPicker } from './documentPicker';
 import type { FileSystem } from './fileSystem';
 import type { Haptics } from './haptics';
 import type { Lifecycle } from './lifecycle';
+import type { Links } from './links';
+import type { NameRefiner } from './nameRefiner';
+import type { Network } from './network';
 import type { PhotoPicker } from './photoPicker';
 import type { Random } from './random';
 import type { Sharing } from './sharing';
+import type { SplashScreen } from './splashScreen';
 import type { SystemSettings } from './systemSettings';
 import type { TextRecognizer } from './textRecognizer';
 
@@ -31,11 +35,16 @@ export interface Services {
   fileSystem: FileSystem;
   haptics: Haptics;
   lifecycle: Lifecycle;
+  links: Links;
+  /** Absent in a build that has no refinement server. */
+  nameRefiner: NameRefiner | undefined;
+  network: Network;
   photoPicker: PhotoPicker;
   random: Random;
   /** Provides the contexts of react-native-safe-area-context. */
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   sharing: Sharing;
+  splashScreen: SplashScreen;
   /** The system's switch. */
   Switch: ComponentType<SwitchProps>;
   systemSettings: SystemSettings;

@@ -49,8 +49,13 @@ export function UnlockProgress(): ReactElement {
           {`${momentCount} of ${SCAN_UNLOCK_THRESHOLD} moments logged`}
         </Text>
       </View>
-      <View>
+      <View style={styles.group}>
         <Button label="Log a drink" onPress={() => navigation.navigate('Capture')} />
+        <Button
+          label="Import from another app"
+          variant="plain"
+          onPress={() => navigation.navigate('ImportGuide')}
+        />
       </View>
     </>
   );
