@@ -78,6 +78,11 @@ export function findTermsInText(text: string, category?: Category): Term[] {
   return findTerms(tokenizeText(text), category).map(({ term }) => term);
 }
 
+/** Omits countries and states, which in a name are often not the origin: "Kentucky Breakfast Stout". */
+export function findTermsInName(name: string, category?: Category): Term[] {
+  return findTermsInText(name, category).filter((term) => term.category !== undefined);
+}
+
 /** Like `findTermsInText`, and reads a style written family first: "Stout - Oatmeal". */
 export function findTermsInStyle(style: string, category: Category): Term[] {
   return findTermsInText(style.split(' - ').reverse().join(' '), category);

@@ -1,4 +1,5 @@
 import type { Category, Drink, LiquidColor } from '../drink';
+import { addBrandTerms } from './findBrandTerms';
 import { describeDrink } from './describeDrink';
 import { findTermsInStyle, findTermsInText } from './findTerms';
 
@@ -17,5 +18,6 @@ export function getLiquidColor({ name, category, style, grapes, region }: Drink)
   const otherTerms = [...grapes, name, region ?? ''].flatMap((text) =>
     findTermsInText(text, category),
   );
-  return describeDrink([...styleTerms, ...otherTerms]).color ?? DEFAULT_COLORS[category];
+  const terms = addBrandTerms([...styleTerms, ...otherTerms], name, category);
+  return describeDrink(terms).color ?? DEFAULT_COLORS[category];
 }

@@ -5,8 +5,8 @@ test.each([
   ['Hazy IPA', { category: 'beer', style: 'Hazy IPA' }],
   ['Bourbon Barrel Stout', { category: 'beer', style: 'Stout' }],
   ['Lagavulin 16, Islay', { category: 'spirit', style: 'Scotch', region: 'Islay' }],
-  ['Wild Turkey', { category: 'spirit' }],
-  ['Old Forester 1920', { category: 'spirit' }],
+  ['Wild Turkey', { category: 'spirit', style: 'Bourbon' }],
+  ['Old Forester 1920', { category: 'spirit', style: 'Bourbon' }],
   ['Merlot 2031', { category: 'wine', grapes: ['Merlot'] }],
   ['Something from Anna', {}],
   ['', {}],
@@ -35,3 +35,10 @@ test('a chosen category is kept', () => {
 test('findGrapeNames lists each named grape once', () => {
   expect(findGrapeNames('Barolo Shiraz/Syrah, Garnacha')).toEqual(['Syrah', 'Grenache']);
 });
+
+test.each(['Riesling aus alten Reben', 'Kentucky Breakfast Stout'])(
+  'a word of "%s" that spells a country or state is not its region',
+  (name) => {
+    expect(inferDrinkFields(name, 2027).region).toBeUndefined();
+  },
+);

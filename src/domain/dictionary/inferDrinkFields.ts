@@ -1,8 +1,9 @@
 import type { Category, Drink } from '../drink';
 import { tokenizeText } from '../text';
+import { addBrandTerms } from './findBrandTerms';
 import { collectCategoryEvidence, pickCategory } from './categoryEvidence';
 import { describeDrink } from './describeDrink';
-import { findTermsInText } from './findTerms';
+import { findTermsInName, findTermsInText } from './findTerms';
 import { isVintageToken } from './isVintageToken';
 
 /**
@@ -17,7 +18,9 @@ export function inferDrinkFields(
   const tokens = tokenizeText(text);
   const category = knownCategory ?? pickCategory(collectCategoryEvidence(tokens));
   const vintage = tokens.findLast((token) => isVintageToken(token, category, currentYear));
-  const { grapes, style, region } = describeDrink(findTermsInText(text, category));
+  const { grapes, style, region } = describeDrink(
+    addBrandTerms(findTermsInName(text, category), text, category),
+  );
   return {
     ...(category && { category }),
     ...(vintage && { vintage: Number(vintage) }),

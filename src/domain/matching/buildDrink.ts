@@ -1,3 +1,4 @@
+import { addBrandTerms } from '../dictionary/findBrandTerms';
 import { describeDrink } from '../dictionary/describeDrink';
 import { findTermsInText } from '../dictionary/findTerms';
 import { isVintageToken } from '../dictionary/isVintageToken';
@@ -20,7 +21,7 @@ function findHeadingGrape({ line, words, terms }: LineWords): Term | undefined {
 /** Returns the fields that logging the line saves. */
 export function buildDrink(lineWords: LineWords, currentYear: number): Drink {
   const { line, category, words, continuationPhrases, terms } = lineWords;
-  const { grapes, style, region } = describeDrink(terms);
+  const { grapes, style, region } = describeDrink(addBrandTerms(terms, line.text, category));
   const vintageWord = [...words, ...getFactualWords(continuationPhrases)].find(({ token }) =>
     isVintageToken(token, category, currentYear),
   );

@@ -1,3 +1,4 @@
+import { findBrandTerms } from '../dictionary/findBrandTerms';
 import type { Drink } from '../drink';
 import { expandTerms, getDrinkFeatures, type Feature } from '../taste/features';
 import { alignDamagedWords, alignWords } from './alignWords';
@@ -60,6 +61,14 @@ function findExtraWords(words: Word[], drink: Drink, features: readonly Feature[
   return unexplainedWords.filter((word) => !explainedWords.has(word));
 }
 
+/** Omits what Capture fills in from a brand: menus call Macallan both Speyside and Highland. */
+function getIdentifyingFeatures(drink: Drink, nameWords: Word[]): readonly Feature[] {
+  const features = getDrinkFeatures(drink);
+  if (getWordTerms(nameWords).length > 0) return features;
+  const brandFeatures = expandTerms(findBrandTerms(drink.name, drink.category));
+  return features.filter((feature) => !brandFeatures.includes(feature));
+}
+
 /** `lineWords` must have been read in the category of `drink`. */
 export function compareDrink(lineWords: LineWords, drink: Drink): Comparison {
   const { words, contextWords } = lineWords;
@@ -81,7 +90,10 @@ export function compareDrink(lineWords: LineWords, drink: Drink): Comparison {
     [[producerWords, nameWords], lineWords.phrases.map((phrase) => phrase.words)].some(
       (phrases) => countSharedNames(phrases, sharedWords) > 1,
     );
-  const features = [...getDrinkFeatures(drink), ...expandTerms(getWordTerms(optionalWords))];
+  const features = [
+    ...getIdentifyingFeatures(drink, nameWords),
+    ...expandTerms(getWordTerms(optionalWords)),
+  ];
   return {
     lineWords,
     features,

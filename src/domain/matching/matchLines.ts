@@ -1,3 +1,4 @@
+import { addBrandTerms } from '../dictionary/findBrandTerms';
 import { pickDrinkFields, type Category, type Drink } from '../drink';
 import { getOrCreate } from '../getOrCreate';
 import { getMomentDate, type LocalDate } from '../localTime';
@@ -81,7 +82,8 @@ export function matchLines(lines: readonly MenuLine[], context: MatchContext): L
     const affinities = getOrCreate(affinitiesByCategory, category, () =>
       computeAffinities(tasteStatistics.categories[category]),
     );
-    const fit = computeFit(expandTerms(lineWords.terms), affinities);
+    const terms = addBrandTerms(lineWords.terms, line.text, category);
+    const fit = computeFit(expandTerms(terms), affinities);
     if (fit) return { bucket: 'match', ...fields, ...fit };
 
     return {

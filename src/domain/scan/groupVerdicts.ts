@@ -17,7 +17,11 @@ export function groupVerdicts(scan: Scan): VerdictGroups {
       .sort((first, second) => (second.rating ?? 0) - (first.rating ?? 0)),
     match: items
       .filter((item) => item.bucket === 'match')
-      .sort((first, second) => second.fitScore - first.fitScore),
+      .sort(
+        (first, second) =>
+          second.fitScore - first.fitScore ||
+          (second.likedFeatureCount ?? 0) - (first.likedFeatureCount ?? 0),
+      ),
     new: items.filter((item) => item.bucket === 'new'),
   };
 }

@@ -21,7 +21,7 @@ export type LineVerdict = {
       rating?: number;
       lastDate?: LocalDate;
     }
-  | { bucket: 'match'; fitScore: number; reason: string }
+  | { bucket: 'match'; fitScore: number; likedFeatureCount?: number; reason: string }
   | { bucket: 'new'; knownProducer?: string }
 );
 

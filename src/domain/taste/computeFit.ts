@@ -9,6 +9,8 @@ const MIN_FIT_SCORE = 0.4;
 export interface Fit {
   /** From `MIN_FIT_SCORE` to 1. */
   fitScore: number;
+  /** How many of the drink's features are liked, which orders drinks of equal fit. */
+  likedFeatureCount: number;
   /** Why, in the drinker's words: "You love Riesling". */
   reason: string;
 }
@@ -44,5 +46,6 @@ export function computeFit(features: readonly Feature[], affinities: Affinities)
     liked.reduce((sum, { value }) => sum + value, 0) / liked.length,
     ...liked.filter(({ isStaple }) => isStaple).map(({ value }) => value),
   );
-  return fitScore >= MIN_FIT_SCORE ? { fitScore, reason: describeAffinity(reason) } : undefined;
+  if (fitScore < MIN_FIT_SCORE) return undefined;
+  return { fitScore, likedFeatureCount: liked.length, reason: describeAffinity(reason) };
 }

@@ -107,7 +107,8 @@ test.each([
   ],
   [['Gamay', 'Gamay', 'Merlot'], 'You keep coming back to Gamay.'],
   [['House Red', 'House Red'], 'You keep coming back to red wine.'],
-  [['Gamay', 'Merlot'], 'So far you’ve enjoyed Gamay and Merlot.'],
+  [['Gamay', 'Viognier'], 'So far you’ve enjoyed Gamay and Viognier.'],
+  [['Gamay', 'Merlot'], 'You keep coming back to red wine.'],
   [['Unknown'], 'Your taste is still taking shape.'],
 ])('the summary of %j is "%s"', (names, expected) => {
   expect(summarizeTaste(computeProfileOfNames(...names))).toBe(expected);
@@ -148,4 +149,14 @@ test('hasFeature selects as many moments as the profile counts', () => {
   });
 
   fc.assert(property, { seed: 1 });
+});
+
+test('White counts every white wine, however its color is known', () => {
+  const profile = computeProfile([
+    { name: 'Chablis' },
+    { name: 'Falk Riesling' },
+    { name: 'House Pour', style: 'White' },
+  ]);
+
+  expect(profile.styles).toMatchObject([{ label: 'White', count: 3 }]);
 });

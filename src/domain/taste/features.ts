@@ -1,6 +1,6 @@
 import { describeDrink } from '../dictionary/describeDrink';
-import { findTermsInStyle, findTermsInText } from '../dictionary/findTerms';
-import { isDescriptor, type DescriptorKind, type Term } from '../dictionary/term';
+import { findTermsInName, findTermsInStyle, findTermsInText } from '../dictionary/findTerms';
+import { isDescriptor, isWineColor, type DescriptorKind, type Term } from '../dictionary/term';
 import type { Category, Drink } from '../drink';
 import { getOrCreate } from '../getOrCreate';
 import { collapseWhitespace, normalizeText } from '../text';
@@ -61,16 +61,25 @@ function getFieldTerms(kind: DescriptorKind, text: string | undefined, category:
   return getOrCreate(termsByField, key, () => readField(kind, text, category));
 }
 
+/** Returns Red or White for a wine whose `terms` imply its color without naming it. */
+function findImpliedColor(terms: readonly Term[]): Term[] {
+  const { color } = describeDrink(terms);
+  const isImplied = (color === 'red' || color === 'white') && !terms.some(isWineColor);
+  return isImplied ? findTermsInText(color, 'wine') : [];
+}
+
 function readFeatures({ name, category, grapes, style, region }: Drink): Feature[] {
   const terms = [
     ...getFieldTerms('style', style, category),
     ...getFieldTerms('region', region, category),
     ...grapes.flatMap((grape) => getFieldTerms('grape', grape, category)),
-    // A country or state in a name is often not the origin: "Kentucky Breakfast Stout".
-    ...findTermsInText(name, category).filter((term) => term.category && isDescriptor(term)),
+    ...findTermsInName(name, category).filter(isDescriptor),
   ];
   const key = terms.map((term) => term.key).join();
-  return getOrCreate(featuresByTerms, key, () => expandTerms(terms));
+  return getOrCreate(featuresByTerms, key, () => [
+    ...expandTerms(terms),
+    ...findImpliedColor(terms),
+  ]);
 }
 
 /** Returns the features in the fields and the name of `drink`, without duplicates. */

@@ -18,6 +18,7 @@ import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { RatingStars } from '../../ui/RatingStars';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { FitRing, formatFit } from './FitRing';
 import type { LineLogging } from './useLineLogging';
@@ -49,6 +50,7 @@ interface ResultRowProps {
 export function ResultRow({ item, logging }: ResultRowProps): ReactElement {
   const navigation = useRootNavigation();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const loggedMoment = useActiveMoment(logging.momentIdsByLineId[item.lineId] ?? '');
   const title = formatDrinkTitle(item.drink);
   const caption = joinParts([explainVerdict(item, today), item.price]);
@@ -67,7 +69,7 @@ export function ResultRow({ item, logging }: ResultRowProps): ReactElement {
       <Touchable
         accessibilityLabel={joinParts([title, spokenScore, caption], ', ')}
         onPress={() => (linkedMomentId ? openMoment(linkedMomentId) : logging.openCapture(item))}
-        style={[layout.mediaRow, styles.summary]}
+        style={[layout.mediaRow, styles.summary, isLargeText && styles.fullWidth]}
       >
         {item.bucket === 'match' ? (
           <FitRing fitScore={item.fitScore} size={THUMBNAIL_SIZE} />
@@ -116,7 +118,14 @@ export function ResultRow({ item, logging }: ResultRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 12 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingRight: 12,
+  },
   summary: { flex: 1, paddingRight: 4 },
+  fullWidth: { minWidth: '100%' },
   text: { flex: 1, gap: 2 },
 });

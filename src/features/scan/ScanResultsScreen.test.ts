@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildMoments } from '../../../test/builders';
 import { TEST_NOW } from '../../../test/fakes/fakeClock';
 import { advanceTime, getButton, loadStoredMoments, pressButton } from '../../../test/renderApp';
 import { getReviewLines, openReview } from '../../../test/scanSteps';
@@ -75,4 +76,16 @@ test('"Edit the list" returns to Review', async () => {
   await pressButton('Edit the list');
 
   expect(getReviewLines()).toHaveLength(2);
+});
+
+test('of two equal fits, the one with more liked features is the first pick', async () => {
+  const journal = buildMoments(3, { grapes: ['Chardonnay'], region: 'Burgundy', rating: 5 });
+  const services = await openReview(['Larkspur Chardonnay $11', 'Perrault Meursault $19'], journal);
+  await pressButton('Match');
+
+  await pressButton('Share verdict');
+
+  expect(services.sharing.shareText.mock.calls[0][0]).toMatch(
+    /picks: Perrault Meursault, Larkspur/,
+  );
 });

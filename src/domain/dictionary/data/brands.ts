@@ -1,6 +1,6 @@
 import type { Category } from '../../drink';
 
-/** Comma-separated names that menus list without a style. They are evidence of a category only. */
+/** Comma-separated names that menus list without a style. They are evidence of a category. */
 export const BRANDS: Record<Category, string> = {
   wine: `
     Antinori, Barefoot, Beringer, Billecart-Salmon, Bollinger, Cakebread, Campo Viejo, Catena,
