@@ -8,7 +8,7 @@ import { throwDatabaseUnavailable } from './HttpError';
 import { formatPair, getVariantPrefix, listVariants } from './searchIndex';
 
 /** Each stage of the search is more exact and more costly, so it gets fewer entries. */
-const POSTING_MATCH_COUNT = 100;
+const POSTING_MATCH_COUNT = 200;
 const SCORED_ENTRY_COUNT = 10;
 /** Bounds the work per line: one with more words is no name, and gets no candidates. */
 const MAX_TOKEN_COUNT = 32;
@@ -39,14 +39,16 @@ const SEARCH_SQL = `
         FROM catalog_entries
         WHERE entry_index = ANY (ARRAY(
           SELECT posting.entry_index
-          FROM token_postings, unnest(entry_indexes, entry_weights) AS posting (entry_index, entry_weight)
+          FROM token_postings,
+            unnest(entry_indexes, required_flags, entry_weights)
+              AS posting (entry_index, is_required, entry_weight)
           WHERE token = ANY (similar_tokens)
           GROUP BY posting.entry_index
           -- The weight of the entry's rare tokens that the line has, less that of the required
           -- ones that it lacks. An exact token counts 1.5 times.
           ORDER BY
-            sum(weight * CASE WHEN token = ANY (line.tokens) THEN 2.5 ELSE 2 END)
-              - max(entry_weight) DESC,
+            sum(weight * CASE WHEN token = ANY (line.tokens) THEN 1.5::real ELSE 1 END)
+              - (max(entry_weight) - sum(weight * is_required::integer)) DESC,
             posting.entry_index
           LIMIT ${POSTING_MATCH_COUNT}
         ))

@@ -27,6 +27,7 @@ interface Posting {
   token: string;
   weight: number;
   entry_indexes: number[];
+  required_flags: boolean[];
   entry_weights: number[];
 }
 
@@ -103,7 +104,13 @@ function buildPostings(entries: TokenizedEntry[]): Posting[] {
   const postingsByToken = new Map<string, Posting>();
   for (const [token, entryCount] of entryCounts) {
     const weight = Math.log(entries.length / entryCount);
-    postingsByToken.set(token, { token, weight, entry_indexes: [], entry_weights: [] });
+    postingsByToken.set(token, {
+      token,
+      weight,
+      entry_indexes: [],
+      required_flags: [],
+      entry_weights: [],
+    });
   }
   for (const { row, tokensByForm } of entries) {
     const postings = selectPostingTokens(tokensByForm, getEntryCount).flatMap(
@@ -114,6 +121,7 @@ function buildPostings(entries: TokenizedEntry[]): Posting[] {
       .reduce((sum, { weight }) => sum + weight, 0);
     for (const posting of postings) {
       posting.entry_indexes.push(row.entry_index);
+      posting.required_flags.push(row.required_tokens.includes(posting.token));
       posting.entry_weights.push(entryWeight);
     }
   }

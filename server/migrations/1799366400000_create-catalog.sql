@@ -24,6 +24,8 @@ CREATE TABLE token_postings (
   -- The inverse document frequency.
   weight real NOT NULL,
   entry_indexes integer[] NOT NULL,
+  -- For each of entry_indexes, whether the entry requires this token.
+  required_flags boolean[] NOT NULL,
   -- For each of entry_indexes, the total weight of the required tokens that list the entry.
   entry_weights real[] NOT NULL
 );
