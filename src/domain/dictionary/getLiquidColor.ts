@@ -1,6 +1,6 @@
 import type { Category, Drink, LiquidColor } from '../drink';
-import { addBrandTerms } from './findBrandTerms';
 import { describeDrink } from './describeDrink';
+import { addBrandTerms } from './findBrandTerms';
 import { findTermsInStyle, findTermsInText } from './findTerms';
 
 const DEFAULT_COLORS: Record<Category, LiquidColor> = {

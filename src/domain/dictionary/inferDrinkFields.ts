@@ -1,8 +1,8 @@
 import type { Category, Drink } from '../drink';
 import { tokenizeText } from '../text';
-import { addBrandTerms } from './findBrandTerms';
 import { collectCategoryEvidence, pickCategory } from './categoryEvidence';
 import { describeDrink } from './describeDrink';
+import { addBrandTerms } from './findBrandTerms';
 import { findTermsInName, findTermsInText } from './findTerms';
 import { isVintageToken } from './isVintageToken';
 

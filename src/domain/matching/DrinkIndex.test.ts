@@ -1,6 +1,6 @@
 import { buildMoment } from '../../../test/builders';
 import { DrinkIndex } from './DrinkIndex';
-import { getDrinkKey } from './getDrinkKey';
+import { getDrinkKey } from './indexing/getDrinkKey';
 
 const JANUARY = '2026-01-01T12:00:00.000Z';
 const MARCH = '2026-03-01T12:00:00.000Z';

@@ -2,11 +2,11 @@ import { getOrCreate } from '../getOrCreate';
 import type { Moment } from '../moment';
 import type { MomentIndex } from '../momentIndex';
 import { tokenizeText } from '../text';
-import { getDrinkKey, getIdentityTokens, type DrinkIdentity } from './getDrinkKey';
-import { LoggedDrink } from './LoggedDrink';
-import { ProducerIndex } from './ProducerIndex';
-import { selectBest } from './selectBest';
-import { TokenIndex } from './TokenIndex';
+import { getDrinkKey, getIdentityTokens, type DrinkIdentity } from './indexing/getDrinkKey';
+import { LoggedDrink } from './indexing/LoggedDrink';
+import { ProducerIndex } from './indexing/ProducerIndex';
+import { selectBest } from './indexing/selectBest';
+import { TokenIndex } from './indexing/TokenIndex';
 import { tokenizeName } from './tokenizeName';
 
 /** Bounds the comparisons per line, however many drinks share its words. */

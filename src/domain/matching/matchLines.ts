@@ -7,13 +7,13 @@ import { computeAffinities, type Affinities } from '../taste/computeAffinities';
 import { computeFit, type Fit } from '../taste/computeFit';
 import { expandTerms } from '../taste/features';
 import type { TasteStatistics } from '../taste/TasteStatistics';
-import { buildDrink } from './buildDrink';
-import { removeVintage } from './cleanName';
 import type { DrinkIndex } from './DrinkIndex';
-import { findHadDrink } from './findHadDrink';
+import { buildDrink } from './fields/buildDrink';
+import { removeVintage } from './fields/cleanName';
 import { guessCategories } from './guessCategories';
+import { findHadDrink } from './had/findHadDrink';
+import type { LoggedDrink } from './indexing/LoggedDrink';
 import { readLineWords } from './lineWords';
-import type { LoggedDrink } from './LoggedDrink';
 import { readLines, type MenuLine } from './readLines';
 
 interface ResultFields {

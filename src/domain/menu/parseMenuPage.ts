@@ -1,20 +1,20 @@
 import type { RecognizedPage } from '../recognizedPage';
-import { addColumnUnits } from './addColumnUnits';
-import { attachFigures } from './attachFigures';
-import { buildRows } from './buildRows';
-import { composeEntries } from './composeEntries';
-import { describeCells } from './describeCells';
-import { findShelfLabels } from './findShelfLabels';
-import { groupRows } from './groupRows';
+import { groupRows } from './blocks/groupRows';
+import { recoverDrinks } from './blocks/recoverDrinks';
+import { composeEntries } from './entries/composeEntries';
+import { attachFigures } from './fragments/attachFigures';
+import { readFragments } from './fragments/readFragments';
+import { splitInlineNumbers } from './fragments/splitInlineNumbers';
+import { addColumnUnits } from './lines/addColumnUnits';
+import { prepareLines } from './lines/prepareLines';
+import { straightenLines } from './lines/straightenLines';
 import type { ParsedMenuPage } from './menuEntry';
-import { orderRows } from './orderRows';
-import { parseShelf } from './parseShelf';
-import { prepareLines } from './prepareLines';
-import { readFragments } from './readFragments';
-import { recoverDrinks } from './recoverDrinks';
-import { splitInlineNumbers } from './splitInlineNumbers';
-import { splitPricedLists } from './splitPricedLists';
-import { straightenLines } from './straightenLines';
+import { buildRows } from './rows/buildRows';
+import { describeCells } from './rows/describeCells';
+import { orderRows } from './rows/orderRows';
+import { splitPricedLists } from './rows/splitPricedLists';
+import { findShelfLabels } from './shelf/findShelfLabels';
+import { parseShelf } from './shelf/parseShelf';
 
 export type { MenuEntry, ParsedMenuPage } from './menuEntry';
 

@@ -1,0 +1,102 @@
+import {
+  buildColumn,
+  buildHeadingRow,
+  buildSpacedRow,
+  parseTexts,
+  parseTextsAndDetails,
+  parseTextsAndPrices,
+} from '../../../../test/menuPages';
+
+test('a tasting flight gives an entry for each of its wines', () => {
+  const wines = ['Stone Hill Merlot', 'Kestrel Riesling', 'Red Gate Malbec'];
+
+  expect(parseTexts(buildColumn([buildHeadingRow('Grand Tour $24'), ...wines]))).toEqual(wines);
+});
+
+test('a style with a price is the heading of the brands under it', () => {
+  const lines = buildColumn(['Gin $8', 'Beefeater', 'Tanqueray']);
+
+  expect(parseTextsAndPrices(lines)).toEqual([
+    ['Beefeater', '$8'],
+    ['Tanqueray', '$8'],
+  ]);
+});
+
+test('a wine whose frame is a little larger is not the heading of the next wines', () => {
+  const lines = buildColumn([
+    buildHeadingRow('Wines'),
+    'Old Quay Syrah',
+    { text: 'Stone Hill Merlot', size: 23 },
+    'Kestrel Riesling',
+    'Red Gate Malbec',
+  ]);
+
+  expect(parseTexts(lines)).toHaveLength(4);
+});
+
+test('a heading in the margin applies to the rows beside it', () => {
+  const rows = [
+    'Stone Hill\t12',
+    'Red Gate\t11',
+    'Old Quay\t9',
+    'Kestrel\t11',
+    'Foxglove\t9',
+    'Millrace\t8',
+  ];
+  const lines = [
+    ...buildColumn(['Reds', { text: 'Whites', spaceAbove: 80 }], { top: 88 }),
+    ...buildColumn(
+      rows.map((row, index) => (index === 3 ? buildSpacedRow(row) : row)),
+      { x: 300 },
+    ),
+  ];
+
+  expect(parseTextsAndDetails(lines).slice(2, 4)).toEqual([
+    ['Old Quay', 'Reds'],
+    ['Kestrel', 'Whites'],
+  ]);
+});
+
+test('a heading with an introduction is not the name of a drink', () => {
+  const lines = buildColumn([
+    buildHeadingRow('Islay'),
+    'These whiskies are smoky and full of salt.',
+    buildSpacedRow('Glen Arran'),
+    'Sweet smoke with a long and oily finish.',
+    buildSpacedRow('Port Askaig'),
+    'Lemon peel and ash, with plenty of pepper.',
+  ]);
+
+  expect(parseTexts(lines)).toEqual(['Glen Arran', 'Port Askaig']);
+});
+
+test('brands that only space sets apart from priced rows are producers', () => {
+  const lines = buildColumn(
+    ['Glenlivet', 'Bowmore'].flatMap((text) => [
+      { text, spaceAbove: 20 },
+      { text: 'Small Cask\t12', spaceAbove: 15 },
+      ...['Darkest\t14', 'Mariner\t16', 'Tempest\t18'],
+    ]),
+  );
+
+  expect(parseTexts(lines).slice(3, 5)).toEqual(['Glenlivet Tempest', 'Bowmore Small Cask']);
+});
+
+test('a title may have adjectives', () => {
+  const lines = buildColumn(['Bold Reds', 'Stone Hill', 'Red Gate']);
+
+  expect(parseTexts(lines)).toEqual(['Stone Hill', 'Red Gate']);
+});
+
+test('a color above a grape is a heading', () => {
+  const lines = buildColumn([
+    'Red',
+    'Merlot',
+    'ripe and round with soft tannins\t9',
+    buildSpacedRow('White'),
+    'Riesling',
+    'crisp and bright with notes of lime\t8',
+  ]);
+
+  expect(parseTexts(lines)).toEqual(['Merlot', 'Riesling']);
+});

@@ -1,0 +1,123 @@
+/** An opener is a row that leads the rows below it, as their heading or as their drink's name. */
+import { computeMedian, holdsForMost, splitWhere } from '../arrays';
+import { areAligned } from '../geometry/box';
+import { haveSameTypography, isLarger, isMoreProminent } from '../geometry/typography';
+import type { OrderedRow } from '../rows/orderRows';
+import { endsInConnective } from '../wording/analyzeWording';
+import {
+  findNearbyRows,
+  hasPrice,
+  isNearerNext,
+  isNearerPrevious,
+  isWiderPitch,
+  namesWine,
+  recursEveryFewRows,
+} from './rowPatterns';
+
+interface RowContext {
+  row: OrderedRow;
+  /** Absent at the top of a column. */
+  previous?: OrderedRow;
+  /** Absent at the bottom of a column. */
+  next?: OrderedRow;
+  afterNext?: OrderedRow;
+  nearbyRows: OrderedRow[];
+}
+
+const MIN_FLIGHT_SIZE = 3;
+
+export function getRowContext(row: OrderedRow, index: number, rows: OrderedRow[]): RowContext {
+  return {
+    row,
+    previous: Number.isFinite(row.pitchAbove) ? rows[index - 1] : undefined,
+    next: Number.isFinite(row.pitchBelow) ? rows[index + 1] : undefined,
+    afterNext: rows[index + 2],
+    nearbyRows: findNearbyRows(rows, index),
+  };
+}
+
+function isUnpricedName(row: OrderedRow | undefined): boolean {
+  return row !== undefined && !hasPrice(row) && !row.isProse && !row.isGeneric;
+}
+
+/** True for a title with one price for the drinks under it: "Cans $4", or a tasting flight. */
+function headsUnpricedDrinks({ row, next, afterNext, nearbyRows }: RowContext): boolean {
+  if (!next || !isUnpricedName(next)) return false;
+  if (row.isSectionTitle || (row.isGeneric && next.hasBrand && afterNext?.hasBrand))
+    return isUnpricedName(afterNext);
+  const [followers = []] = splitWhere(
+    nearbyRows.slice(nearbyRows.indexOf(next)),
+    (_previous, other) => hasPrice(other) || !isLarger(row, other),
+  );
+  const drinks = followers.filter(
+    (other) =>
+      isUnpricedName(other) &&
+      other.hasDrinkTerm &&
+      !endsInConnective(other.text) &&
+      haveSameTypography(other, next),
+  );
+  return drinks.length >= MIN_FLIGHT_SIZE;
+}
+
+/** True if the row's words make it a heading: "On Tap", "Cans $4", "Rioja" above priced names. */
+export function isTitle(context: RowContext): boolean {
+  const { row, next, afterNext } = context;
+  if (row.hasMarker || row.isProse || row.isDated || row.isField) return false;
+  if (hasPrice(row)) return headsUnpricedDrinks(context);
+  if (row.isSectionTitle) return true;
+  if (row.text.endsWith(':')) return hasPrice(next) || next?.isProse === true;
+  // "Red" above "Merlot": of two generic rows, the more specific one is the drink.
+  if (row.isGeneric && !row.hasDrinkTerm && next?.isGeneric && next.hasDrinkTerm) return true;
+  return (row.isGeneric || row.isOffTopic) && hasPrice(next) && hasPrice(afterNext);
+}
+
+/** True if the row is set and spaced like the priced rows around it: OCR missed its price. */
+function resemblesPricedRows({ previous, row, nearbyRows }: RowContext): boolean {
+  const pricedRows = nearbyRows.filter((other) => hasPrice(other) && !other.isProse);
+  const usualPitch = computeMedian(pricedRows.map((other) => other.pitchAbove)) ?? 0;
+  const isSpacedAlike = previous
+    ? !isWiderPitch(row.pitchAbove, usualPitch)
+    : row.hasTerm && !isWiderPitch(row.pitchBelow, usualPitch);
+  const isLookAlike = (other: OrderedRow): boolean =>
+    haveSameTypography(row, other) && areAligned(row, other) && (other.isGeneric || !row.isGeneric);
+  return isSpacedAlike && holdsForMost(pricedRows, isLookAlike);
+}
+
+/** True if the row's type ranks it above the next. Capitals need more evidence: "PBR" is a name. */
+function outranksNext({ row, next, nearbyRows }: RowContext): boolean {
+  if (!next || (namesWine(row) && namesWine(next))) return false;
+  if (isLarger(row, next)) return true;
+  return (
+    isMoreProminent(row, next) &&
+    (row.isGeneric ||
+      !isUnpricedName(next) ||
+      next.isDated ||
+      recursEveryFewRows(nearbyRows, (other) => other.isUppercase))
+  );
+}
+
+/** True if priced rows follow, and the space above the row is wider than theirs. */
+function interruptsPricedList({ previous, row, next, afterNext }: RowContext): boolean {
+  if (!next || !hasPrice(next)) return false;
+  const pricedNeighbors = [previous, afterNext].filter(hasPrice);
+  return (
+    !isNearerPrevious(row) &&
+    pricedNeighbors.some((other) => other && isWiderPitch(row.pitchAbove, other.pitchAbove))
+  );
+}
+
+/** True if the row's type or spacing makes it an opener, whatever its words. */
+export function standsOut(context: RowContext): boolean {
+  const { previous, row, next } = context;
+  if (!next || hasPrice(row) || row.hasMarker || row.isProse) return false;
+  if (row.isDated && next.isDated && !isLarger(row, next)) return false;
+  if (resemblesPricedRows(context)) return false;
+
+  // The space under a heading is wide whatever follows, so there the rows below must decide.
+  const leadsNext = hasPrice(next) || outranksNext(context);
+  if (!previous || previous.isSectionTitle) return leadsNext;
+  if (interruptsPricedList(context)) return true;
+  if (isMoreProminent(previous, row)) return leadsNext && isNearerNext(row);
+  if (isNearerNext(row)) return true;
+  return outranksNext(context) && !isNearerPrevious(row);
+}

@@ -1,0 +1,74 @@
+import { computeShare } from '../arrays';
+import type { Block } from '../blocks/block';
+import { hasPrice, namesWine } from '../blocks/rowPatterns';
+import { haveSameTypography, isLarger, isMuchLarger } from '../geometry/typography';
+import type { Row } from '../rows/buildRows';
+import type { Cell } from '../rows/describeCells';
+import { endsInConnective } from '../wording/analyzeWording';
+
+/** A producer and a name. Further cells of a table are context. */
+const MAX_NAME_CELL_COUNT = 2;
+/** The share of first rows like "Pinot Noir" from which the second rows hold the names. */
+const MIN_GENERIC_SHARE = 0.3;
+/** "80% Merlot, 20% Cabernet Franc". */
+const BLEND = /%[^%]*%/;
+/** The range covers the Latin blocks of Unicode. */
+const NON_LATIN_WORD = /(?:(?![A-\u024f\u1e00-\u1eff])\p{L}){2}/u;
+
+function isOrigin({ isGeneric, hasTerm, hasGrape, hasStyle }: Row): boolean {
+  return isGeneric && hasTerm && !hasGrape && !hasStyle;
+}
+
+function isWrappedName(firstRow: Row, secondRow: Row, thirdRow?: Row): boolean {
+  const completesName =
+    (hasPrice(secondRow) && !isOrigin(secondRow)) ||
+    (thirdRow !== undefined && isLarger(secondRow, thirdRow)) ||
+    (secondRow.isGeneric && secondRow.hasGrape && !firstRow.hasTerm);
+  return (
+    endsInConnective(firstRow.text) || (completesName && haveSameTypography(firstRow, secondRow))
+  );
+}
+
+function isProducerAboveName(firstRow: Row, secondRow: Row): boolean {
+  if (isMuchLarger(secondRow, firstRow)) return !firstRow.isDated;
+  return !firstRow.hasTerm && namesWine(secondRow) && !secondRow.text.endsWith('.');
+}
+
+/** A bilingual list repeats the name in Latin letters, as the label prints it. */
+function isTransliteration(firstRow: Row, secondRow: Row): boolean {
+  return (
+    NON_LATIN_WORD.test(firstRow.text) &&
+    !NON_LATIN_WORD.test(secondRow.text) &&
+    !secondRow.isGeneric
+  );
+}
+
+function selectNameRows(block: Block, leadsWithTypes: boolean): Row[] {
+  const [firstRow, secondRow, thirdRow] = block.rows;
+  if (!secondRow || firstRow.description || secondRow.isProse || BLEND.test(secondRow.text)) {
+    return [firstRow];
+  }
+  if (isTransliteration(firstRow, secondRow)) return [secondRow];
+  const startsWithType =
+    firstRow.isGeneric || (leadsWithTypes && firstRow.hasTerm && !firstRow.isDated);
+  const takesTwoRows =
+    (startsWithType && !secondRow.isGeneric) ||
+    isProducerAboveName(firstRow, secondRow) ||
+    isWrappedName(firstRow, secondRow, thirdRow);
+  return takesTwoRows ? [firstRow, secondRow] : [firstRow];
+}
+
+function selectRowCells({ cells }: Row): Cell[] {
+  const ownCells = cells.filter((cell) => !cell.isGeneric && !cell.isProse);
+  const namingCells = ownCells.slice(0, MAX_NAME_CELL_COUNT);
+  return cells.filter(
+    (cell, index) => index === 0 || namingCells.includes(cell) || (cell.isGeneric && cell.hasGrape),
+  );
+}
+
+/** Returns the cells that spell the names of `drinks`. */
+export function selectNameCells(drinks: Block[]): Set<Cell> {
+  const leadsWithTypes = computeShare(drinks, ({ rows }) => rows[0].isGeneric) >= MIN_GENERIC_SHARE;
+  const nameRows = drinks.flatMap((block) => selectNameRows(block, leadsWithTypes));
+  return new Set(nameRows.flatMap(selectRowCells));
+}
