@@ -40,12 +40,12 @@ export function planMerge(
   const counts = { addedCount: 0, updatedCount: 0, removedCount: 0, skippedCount: 0 };
   for (const incoming of backup.moments) {
     const active = activeById.get(incoming.id);
-    const isWinner = winnersById.has(incoming.id);
+    const winner = winnersById.get(incoming.id);
     if (!isActiveRecord(incoming)) {
-      if (isWinner && active) counts.removedCount += 1;
+      if (active && winner && !isActiveRecord(winner)) counts.removedCount += 1;
     } else if (active === undefined) {
-      counts[isWinner ? 'addedCount' : 'skippedCount'] += 1;
-    } else if (isWinner && !hasSameContent(active, incoming)) {
+      counts[winner ? 'addedCount' : 'skippedCount'] += 1;
+    } else if (winner && !hasSameContent(active, winner)) {
       counts.updatedCount += 1;
     }
   }

@@ -1,5 +1,7 @@
 import stringifyCanonically from 'fast-json-stable-stringify';
+import { mergeIndependentImports } from './importVersion';
 import type { JournalRecords } from './journalRecords';
+import type { MomentRecord } from './moment';
 import type { SyncedRecord } from './syncedRecord';
 
 /** Decides between two versions with one `updatedAt`, identically on every device. */
@@ -18,18 +20,30 @@ function isTieWinner(candidate: SyncedRecord, current: SyncedRecord): boolean {
     : candidateText.length < currentText.length;
 }
 
-function selectWinners<T extends SyncedRecord>(local: readonly T[], incoming: readonly T[]): T[] {
+function selectNewestVersion<T extends SyncedRecord>(current: T, candidate: T): T {
+  const isCandidateWinner =
+    candidate.updatedAt > current.updatedAt ||
+    (candidate.updatedAt === current.updatedAt && isTieWinner(candidate, current));
+  return isCandidateWinner ? candidate : current;
+}
+
+function selectMomentVersion(current: MomentRecord, candidate: MomentRecord): MomentRecord {
+  return mergeIndependentImports(current, candidate) ?? selectNewestVersion(current, candidate);
+}
+
+function selectWinners<T extends SyncedRecord>(
+  local: readonly T[],
+  incoming: readonly T[],
+  selectVersion: (current: T, candidate: T) => T = selectNewestVersion,
+): T[] {
   const newestById = new Map(local.map((record) => [record.id, record]));
   const winnersById = new Map<string, T>();
   for (const candidate of incoming) {
     const current = newestById.get(candidate.id);
-    if (
-      current === undefined ||
-      candidate.updatedAt > current.updatedAt ||
-      (candidate.updatedAt === current.updatedAt && isTieWinner(candidate, current))
-    ) {
-      newestById.set(candidate.id, candidate);
-      winnersById.set(candidate.id, candidate);
+    const winner = current === undefined ? candidate : selectVersion(current, candidate);
+    if (winner !== current) {
+      newestById.set(winner.id, winner);
+      winnersById.set(winner.id, winner);
     }
   }
   return [...winnersById.values()];
@@ -37,11 +51,11 @@ function selectWinners<T extends SyncedRecord>(local: readonly T[], incoming: re
 
 /**
  * Returns what to store to merge `incoming` into `local`: each incoming record that is new or has
- * the newest `updatedAt`, and the earliest `scanUnlockedAt`. Merge order never changes the outcome.
+ * the newest `updatedAt`, and the earliest `scanUnlockedAt`. Devices converge in any merge order.
  */
 export function mergeRecords(local: JournalRecords, incoming: JournalRecords): JournalRecords {
   return {
-    moments: selectWinners(local.moments, incoming.moments),
+    moments: selectWinners(local.moments, incoming.moments, selectMomentVersion),
     tags: selectWinners(local.tags, incoming.tags),
     people: selectWinners(local.people, incoming.people),
     presets: selectWinners(local.presets, incoming.presets),

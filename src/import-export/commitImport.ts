@@ -1,10 +1,15 @@
+import {
+  getFirstImportedAt,
+  getNextImportVersion,
+  hasImportVersion,
+} from '../domain/importVersion';
 import { isActiveMoment, type Moment } from '../domain/moment';
 import { assertValidMoment } from '../domain/recordSchemas';
+import type { Timestamp } from '../domain/syncedRecord';
 import { createLabelResolver } from '../store/commands/labels';
 import type { Journal } from '../store/Journal';
 import type { RecordReader } from '../store/RecordStore';
 import type { FormatId } from './formats/importFormat';
-import { getNextImportVersion, hasImportVersion } from './importVersion';
 import type { ImportPlan, SkipReason } from './planImport';
 import { LAST_IMPORT } from './undoImport';
 
@@ -40,22 +45,25 @@ export function commitImport(
 
     const resolveTag = createLabelResolver(journal, transaction, 'tags');
     const resolvePerson = createLabelResolver(journal, transaction, 'people');
+    const createdAtByMomentId: Record<string, Timestamp> = {};
     for (const entry of entries) {
+      const undone = journal.records.getRecord('moments', entry.moment.id);
       const moment: Moment = {
         ...entry.moment,
         tagIds: [...new Set(entry.tags.map(resolveTag))],
         personIds: [...new Set(entry.people.map(resolvePerson))],
-        createdAt: transaction.now,
-        updatedAt: getNextImportVersion(journal.records.getRecord('moments', entry.moment.id)),
+        createdAt: undone === undefined ? transaction.now : getFirstImportedAt(undone),
+        updatedAt: getNextImportVersion(undone),
       };
       assertValidMoment(moment);
       transaction.putRecord('moments', moment);
+      createdAtByMomentId[moment.id] = moment.createdAt;
     }
     transaction.setValue(LAST_IMPORT, {
       formatId,
       importedAt: transaction.now,
-      createdIds: {
-        moments: [...transaction.getPendingRecords('moments').keys()],
+      createdAtByMomentId,
+      createdLabelIds: {
         tags: [...transaction.getPendingRecords('tags').keys()],
         people: [...transaction.getPendingRecords('people').keys()],
       },

@@ -1,10 +1,10 @@
+import { FIRST_IMPORT_VERSION } from '../domain/importVersion';
 import { MAX_LABEL_LENGTH } from '../domain/label';
 import { MAX_FIELD_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type Moment } from '../domain/moment';
 import { collapseWhitespace, truncateText } from '../domain/text';
 import type { Clock } from '../services/clock';
 import type { MappedRow } from './formats/importFormat';
 import { FIELD_LABELS, type Field } from './importChoices';
-import { FIRST_IMPORT_VERSION } from './importVersion';
 import type { UnreadableValue } from './SourceRow';
 import { toMomentTime } from './values/toMomentTime';
 

@@ -1,3 +1,8 @@
+import {
+  getFirstImportedAt,
+  getNextImportVersion,
+  hasImportVersion,
+} from '../domain/importVersion';
 import type { LabelKind } from '../domain/label';
 import { hasContent, type Moment } from '../domain/moment';
 import { reviseRecord, type Timestamp } from '../domain/syncedRecord';
@@ -6,12 +11,13 @@ import type { RecordReader } from '../store/RecordStore';
 import { defineValue } from '../store/storedValues';
 import type { Transaction } from '../store/Transaction';
 import type { FormatId } from './formats/importFormat';
-import { getNextImportVersion, hasImportVersion } from './importVersion';
 
 interface CommittedImport {
   formatId: FormatId;
   importedAt: Timestamp;
-  createdIds: Record<'moments' | LabelKind, string[]>;
+  /** The imported moments. Another `createdAt` means that an earlier import has replaced one. */
+  createdAtByMomentId: Record<string, Timestamp>;
+  createdLabelIds: Record<LabelKind, string[]>;
 }
 
 /** The import that this device can undo. */
@@ -19,15 +25,19 @@ export const LAST_IMPORT = defineValue<CommittedImport | undefined>('lastImport'
 
 /** Returns the moments of the last import that nobody has edited or deleted. */
 export function listUndoableMoments(records: RecordReader): Moment[] {
-  const momentIds = records.getValue(LAST_IMPORT)?.createdIds.moments ?? [];
-  return momentIds.flatMap((id) => records.getActiveMoment(id) ?? []).filter(hasImportVersion);
+  const createdAtByMomentId = records.getValue(LAST_IMPORT)?.createdAtByMomentId ?? {};
+  return Object.keys(createdAtByMomentId)
+    .flatMap((id) => records.getActiveMoment(id) ?? [])
+    .filter(
+      (moment) => hasImportVersion(moment) && moment.createdAt === createdAtByMomentId[moment.id],
+    );
 }
 
 /** Deletes the import's tags and people, unless they were renamed or a remaining moment has them. */
 function deleteUnusedLabels(
   records: RecordReader,
   transaction: Transaction,
-  { createdIds, importedAt }: CommittedImport,
+  { createdLabelIds, importedAt }: CommittedImport,
 ): void {
   const { now } = transaction;
   const removedMoments = transaction.getPendingRecords('moments');
@@ -39,7 +49,7 @@ function deleteUnusedLabels(
       .flatMap(({ tagIds, personIds }) => [...tagIds, ...personIds]),
   );
   for (const kind of ['tags', 'people'] as const) {
-    for (const id of createdIds[kind]) {
+    for (const id of createdLabelIds[kind]) {
       const label = records.getRecord(kind, id);
       if (label?.updatedAt === importedAt && !usedIds.has(id)) {
         transaction.putRecord(kind, reviseRecord(label, { deletedAt: now }, now));
@@ -56,8 +66,11 @@ export function undoImport(journal: Journal): Promise<number> {
 
     const moments = listUndoableMoments(journal.records);
     for (const moment of moments) {
-      const updatedAt = getNextImportVersion(moment);
-      transaction.putRecord('moments', { id: moment.id, updatedAt, deletedAt: transaction.now });
+      transaction.putRecord('moments', {
+        id: moment.id,
+        updatedAt: getNextImportVersion(moment),
+        deletedAt: getFirstImportedAt(moment),
+      });
     }
     deleteUnusedLabels(journal.records, transaction, lastImport);
     transaction.setValue(LAST_IMPORT, undefined);
