@@ -19,7 +19,7 @@ export function toBytes(content: FileContent, encoding: BufferEncoding = 'utf8')
 }
 
 /** Returns a clock with the offsets of the IANA zone `timeZone`, daylight saving included. */
-export function createZonedClock(timeZone: string) {
+function createZonedClock(timeZone: string) {
   const formatter = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });
   return {
     ...createFakeClock(),

@@ -7,11 +7,11 @@ import {
 import { createManualLifecycle } from '../dev/stand-ins/manualLifecycle';
 import { createMemoryFileSystem } from '../dev/stand-ins/memoryFileSystem';
 import type { JournalRecords } from '../src/domain/journalRecords';
+import { collectPhotoIds } from '../src/domain/moment';
 import { saveMoment } from '../src/store/commands/moments';
 import { Journal } from '../src/store/Journal';
 import { decodeChangeset, encodeChangeset } from '../src/sync/changesetFormat';
 import { getChangesetName, getPhotoName, isChangesetName } from '../src/sync/cloudFileNames';
-import { listPhotoIds } from '../src/sync/planPhotos';
 import { SyncEngine } from '../src/sync/SyncEngine';
 import { buildId, buildJournalRecords, buildMomentInput } from './builders';
 import { buildPhotoBytes, createStorageServices, seedJournal } from './testJournal';
@@ -138,7 +138,7 @@ export async function addChangesetFile(cloud: CloudDirectory, bytes: Uint8Array)
 
 /** Adds the files of a device that synced `records`, and returns its changeset's name. */
 export async function seedCloud(cloud: CloudDirectory, records: Partial<JournalRecords>) {
-  for (const photoId of listPhotoIds(records.moments ?? [])) {
+  for (const photoId of collectPhotoIds(records.moments ?? [])) {
     await cloud.writeFile(DEFAULT_ACCOUNT_ID, getPhotoName(photoId), buildPhotoBytes(photoId));
   }
   return addChangesetFile(cloud, encodeChangeset(buildJournalRecords(records)));

@@ -1,7 +1,12 @@
 import { EMPTY_CRITERIA, type FilterPreset } from '../domain/filterPreset';
 import type { JournalRecords } from '../domain/journalRecords';
 import type { LabelRecord } from '../domain/label';
-import { hasContent, isRecentlyDeleted, toTombstone, type MomentRecord } from '../domain/moment';
+import {
+  collectPhotoIds,
+  isRecentlyDeleted,
+  toTombstone,
+  type MomentRecord,
+} from '../domain/moment';
 import { isActiveRecord, toTimestamp } from '../domain/syncedRecord';
 import type { Journal } from '../store/Journal';
 import { getJournalRecords } from '../store/journalRecords';
@@ -14,11 +19,6 @@ export interface BackupContents {
   photoIds: string[];
   /** Counts the photos that have not arrived on this device. */
   missingPhotoCount: number;
-}
-
-/** Returns the distinct ids of the photos that `moments` reference. */
-export function collectPhotoIds(moments: readonly MomentRecord[]): Set<string> {
-  return new Set(moments.filter(hasContent).flatMap(({ photos }) => photos.map(({ id }) => id)));
 }
 
 function redactMoment(record: MomentRecord): MomentRecord {

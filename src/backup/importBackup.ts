@@ -1,10 +1,10 @@
+import { collectPhotoIds } from '../domain/moment';
 import type { Timestamp } from '../domain/syncedRecord';
 import type { Journal } from '../store/Journal';
 import { getJournalRecords, putJournalRecords } from '../store/journalRecords';
 import type { BackupSession } from './BackupSession';
 import { LAST_BACKUP_AT } from './backupValues';
 import { indexById } from './compareRecords';
-import { collectPhotoIds } from './getBackupContents';
 import type { Manifest } from './manifest';
 import { planMerge, type MergePlan } from './planMerge';
 import { planReplace, type ReplacePlan } from './planReplace';

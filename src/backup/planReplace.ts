@@ -1,5 +1,5 @@
 import type { JournalRecords } from '../domain/journalRecords';
-import { hasContent, isRecentlyDeleted, type Moment } from '../domain/moment';
+import { collectLabelIds, hasContent, isRecentlyDeleted, type Moment } from '../domain/moment';
 import {
   getNextUpdatedAt,
   isActiveRecord,
@@ -71,10 +71,8 @@ export function planReplace(
   const moments = [...replaced, ...copies];
 
   // A moment restored from Recently Deleted must still have its tags and people.
-  const retainedLabelIds = new Set(
-    [...indexById([...local.moments, ...moments]).values()]
-      .filter(isRecentlyDeleted)
-      .flatMap(({ tagIds, personIds }) => [...tagIds, ...personIds]),
+  const retainedLabelIds = collectLabelIds(
+    [...indexById([...local.moments, ...moments]).values()].filter(isRecentlyDeleted),
   );
 
   return {

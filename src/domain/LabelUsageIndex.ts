@@ -1,3 +1,4 @@
+import { getOrCreate } from './getOrCreate';
 import type { Label } from './LabelDirectory';
 import type { Moment } from './moment';
 import type { MomentIndex } from './momentIndex';
@@ -24,8 +25,6 @@ export class LabelUsageIndex implements MomentIndex {
   }
 
   private getMomentIds(recordId: string): Set<string> {
-    const momentIds = this.momentIdsByRecordId.get(recordId) ?? new Set();
-    this.momentIdsByRecordId.set(recordId, momentIds);
-    return momentIds;
+    return getOrCreate(this.momentIdsByRecordId, recordId, () => new Set());
   }
 }

@@ -13,5 +13,3 @@ export interface JournalRecords {
 }
 
 export const SYNCED_TABLE_IDS = ['moments', 'tags', 'people', 'presets'] as const;
-
-export type SyncedTableId = (typeof SYNCED_TABLE_IDS)[number];

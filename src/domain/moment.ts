@@ -64,3 +64,15 @@ export function isRecentlyDeleted(record: MomentRecord): record is Moment & Tomb
 export function toTombstone({ id, updatedAt, deletedAt }: Tombstone): Tombstone {
   return { id, updatedAt, deletedAt };
 }
+
+/** Returns the distinct ids of the photos that `records` reference, Recently Deleted included. */
+export function collectPhotoIds(records: readonly MomentRecord[]): Set<string> {
+  return new Set(records.filter(hasContent).flatMap(({ photos }) => photos.map(({ id }) => id)));
+}
+
+/** Returns the distinct ids of the tags and people that `records` reference. */
+export function collectLabelIds(records: readonly MomentRecord[]): Set<string> {
+  return new Set(
+    records.filter(hasContent).flatMap(({ tagIds, personIds }) => [...tagIds, ...personIds]),
+  );
+}

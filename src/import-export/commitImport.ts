@@ -45,7 +45,7 @@ export function commitImport(
 
     const resolveTag = createLabelResolver(journal, transaction, 'tags');
     const resolvePerson = createLabelResolver(journal, transaction, 'people');
-    const createdAtByMomentId: Record<string, Timestamp> = {};
+    const createdAtValues = new Set<Timestamp>();
     for (const entry of entries) {
       const undone = journal.records.getRecord('moments', entry.moment.id);
       const moment: Moment = {
@@ -57,13 +57,14 @@ export function commitImport(
       };
       assertValidMoment(moment);
       transaction.putRecord('moments', moment);
-      createdAtByMomentId[moment.id] = moment.createdAt;
+      createdAtValues.add(moment.createdAt);
     }
     transaction.setValue(LAST_IMPORT, {
       formatId,
       importedAt: transaction.now,
-      createdAtByMomentId,
-      createdLabelIds: {
+      createdAtValues: [...createdAtValues],
+      createdIds: {
+        moments: [...transaction.getPendingRecords('moments').keys()],
         tags: [...transaction.getPendingRecords('tags').keys()],
         people: [...transaction.getPendingRecords('people').keys()],
       },

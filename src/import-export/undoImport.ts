@@ -4,7 +4,7 @@ import {
   hasImportVersion,
 } from '../domain/importVersion';
 import type { LabelKind } from '../domain/label';
-import { hasContent, type Moment } from '../domain/moment';
+import { collectLabelIds, type Moment } from '../domain/moment';
 import { reviseRecord, type Timestamp } from '../domain/syncedRecord';
 import type { Journal } from '../store/Journal';
 import type { RecordReader } from '../store/RecordStore';
@@ -15,9 +15,9 @@ import type { FormatId } from './formats/importFormat';
 interface CommittedImport {
   formatId: FormatId;
   importedAt: Timestamp;
-  /** The imported moments. Another `createdAt` means that an earlier import has replaced one. */
-  createdAtByMomentId: Record<string, Timestamp>;
-  createdLabelIds: Record<LabelKind, string[]>;
+  createdIds: Record<'moments' | LabelKind, string[]>;
+  /** A moment with any other `createdAt` has been replaced by another device's earlier import. */
+  createdAtValues: Timestamp[];
 }
 
 /** The import that this device can undo. */
@@ -25,11 +25,12 @@ export const LAST_IMPORT = defineValue<CommittedImport | undefined>('lastImport'
 
 /** Returns the moments of the last import that nobody has edited or deleted. */
 export function listUndoableMoments(records: RecordReader): Moment[] {
-  const createdAtByMomentId = records.getValue(LAST_IMPORT)?.createdAtByMomentId ?? {};
-  return Object.keys(createdAtByMomentId)
+  const lastImport = records.getValue(LAST_IMPORT);
+  if (lastImport === undefined) return [];
+  return lastImport.createdIds.moments
     .flatMap((id) => records.getActiveMoment(id) ?? [])
     .filter(
-      (moment) => hasImportVersion(moment) && moment.createdAt === createdAtByMomentId[moment.id],
+      (moment) => hasImportVersion(moment) && lastImport.createdAtValues.includes(moment.createdAt),
     );
 }
 
@@ -37,19 +38,15 @@ export function listUndoableMoments(records: RecordReader): Moment[] {
 function deleteUnusedLabels(
   records: RecordReader,
   transaction: Transaction,
-  { createdLabelIds, importedAt }: CommittedImport,
+  { createdIds, importedAt }: CommittedImport,
 ): void {
   const { now } = transaction;
   const removedMoments = transaction.getPendingRecords('moments');
-  const usedIds = new Set(
-    records
-      .getRecords('moments')
-      .filter(hasContent)
-      .filter(({ id }) => !removedMoments.has(id))
-      .flatMap(({ tagIds, personIds }) => [...tagIds, ...personIds]),
+  const usedIds = collectLabelIds(
+    records.getRecords('moments').filter(({ id }) => !removedMoments.has(id)),
   );
   for (const kind of ['tags', 'people'] as const) {
-    for (const id of createdLabelIds[kind]) {
+    for (const id of createdIds[kind]) {
       const label = records.getRecord(kind, id);
       if (label?.updatedAt === importedAt && !usedIds.has(id)) {
         transaction.putRecord(kind, reviseRecord(label, { deletedAt: now }, now));

@@ -1,11 +1,11 @@
 import type { JournalRecords } from '../domain/journalRecords';
 import { mergeRecords } from '../domain/mergeRecords';
+import { collectPhotoIds } from '../domain/moment';
 import type { CloudFile } from '../services/cloudStorage';
 import type { Journal } from '../store/Journal';
 import { getJournalRecords, putJournalRecords } from '../store/journalRecords';
 import { decodeChangeset, type ValidChangeset } from './changesetFormat';
 import { countRecords, getJournalVersion } from './getJournalVersion';
-import { listPhotoIds } from './planPhotos';
 import { runWithStagingFile } from './stagingFiles';
 import type { SyncContext } from './syncContext';
 import { supersedeAllChangesets } from './syncState';
@@ -45,7 +45,7 @@ function commitMerge(journal: Journal, name: string, changeset: ValidChangeset):
       ...state,
       mergedVersions: { ...versions, [name]: version },
       // Includes the photos of losing versions, which the journal never references.
-      trackedPhotoIds: [...new Set([...state.trackedPhotoIds, ...listPhotoIds(moments)])],
+      trackedPhotoIds: [...new Set([...state.trackedPhotoIds, ...collectPhotoIds(moments)])],
     });
   });
 }

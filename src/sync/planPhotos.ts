@@ -1,4 +1,4 @@
-import { hasContent, type MomentRecord } from '../domain/moment';
+import { collectPhotoIds, type MomentRecord } from '../domain/moment';
 import type { CloudFile } from '../services/cloudStorage';
 import type { Journal } from '../store/Journal';
 import { getPhotoName } from './cloudFileNames';
@@ -23,14 +23,10 @@ export interface PhotoPlan {
 
 const photoIdsBySnapshot = new WeakMap<readonly MomentRecord[], ReadonlySet<string>>();
 
-export function listPhotoIds(moments: readonly MomentRecord[]): string[] {
-  return moments.filter(hasContent).flatMap(({ photos }) => photos.map(({ id }) => id));
-}
-
 /** Includes Recently Deleted. The photos of drafts and scans never sync. */
 export function getSyncedPhotoIds(journal: Journal): ReadonlySet<string> {
   const moments = journal.records.getRecords('moments');
-  const photoIds = photoIdsBySnapshot.get(moments) ?? new Set(listPhotoIds(moments));
+  const photoIds = photoIdsBySnapshot.get(moments) ?? collectPhotoIds(moments);
   photoIdsBySnapshot.set(moments, photoIds);
   return photoIds;
 }
