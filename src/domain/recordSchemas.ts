@@ -3,7 +3,7 @@
 import './configureArktype';
 import { type } from 'arktype';
 import { CATEGORIES, MIN_VINTAGE } from './drink';
-import { MAX_PRESET_NAME_LENGTH } from './filterPreset';
+import { MAX_PRESET_NAME_LENGTH, type FilterPreset } from './filterPreset';
 import { MAX_LABEL_LENGTH } from './label';
 import {
   MAX_NAME_LENGTH,
@@ -33,7 +33,6 @@ const ratingSchema = type.number
   .narrow((rating) => rating % RATING_STEP === 0);
 
 const syncedFields = {
-  '+': 'delete',
   id: idSchema,
   updatedAt: timestampSchema,
   'deletedAt?': timestampSchema,
@@ -59,7 +58,7 @@ const momentSchema = type({
   'price?': 'string',
   tagIds: idSchema.array(),
   personIds: idSchema.array(),
-  photos: type({ '+': 'delete', id: idSchema, width: 'number > 0', height: 'number > 0' })
+  photos: type({ id: idSchema, width: 'number > 0', height: 'number > 0' })
     .array()
     .atMostLength(MAX_PHOTO_COUNT),
   favorite: 'boolean',
@@ -78,7 +77,6 @@ const presetSchema = type({
   ...syncedFields,
   name: type.string.atLeastLength(1).atMostLength(MAX_PRESET_NAME_LENGTH),
   criteria: {
-    '+': 'delete',
     query: 'string',
     categories: categorySchema.array(),
     'minRating?': ratingSchema,
@@ -94,9 +92,11 @@ const presetSchema = type({
 
 const labelTextSchema = type.string.atLeastLength(1);
 
-/** Validates `JournalRecords` from a backup or a changeset, and drops undeclared keys. */
+/**
+ * Validates `JournalRecords` from a backup or a changeset. Undeclared keys are ignored: deleting
+ * them makes arktype traverse each record three times.
+ */
 export const journalRecordsSchema = type({
-  '+': 'delete',
   moments: momentSchema.or(tombstoneSchema).array(),
   tags: type({
     ...syncedFields,
@@ -110,7 +110,17 @@ export const journalRecordsSchema = type({
   'scanUnlockedAt?': timestampSchema,
 });
 
+/** Storing drops the keys whose value is `undefined`, which the schemas would refuse. */
+function toStoredForm(record: object): unknown {
+  return JSON.parse(JSON.stringify(record));
+}
+
 /** Throws unless the stored form of `moment` would pass a later backup import or sync. */
 export function assertValidMoment(moment: Moment): void {
-  momentSchema.assert(JSON.parse(JSON.stringify(moment)));
+  momentSchema.assert(toStoredForm(moment));
+}
+
+/** Like `assertValidMoment`: one invalid record makes a whole backup or changeset unreadable. */
+export function assertValidPreset(preset: FilterPreset): void {
+  presetSchema.assert(toStoredForm(preset));
 }

@@ -3,7 +3,7 @@ import type { MomentRecord } from '../domain/moment';
 import { journalRecordsSchema } from '../domain/recordSchemas';
 
 /** Increase it with any new field: an older app would drop the field from a record that it edits. */
-export const CHANGESET_FORMAT = 1;
+const CHANGESET_FORMAT = 1;
 
 export interface ValidChangeset {
   kind: 'valid';
@@ -40,7 +40,6 @@ export function decodeChangeset(
     );
     const moments = records.moments.filter((moment) => !identicalMoments.has(moment));
     const otherRecords = { ...records, moments };
-    // `assert` would reorder the keys, and the same moment would then differ between two devices.
     if (!journalRecordsSchema.allows(otherRecords)) return { kind: 'damaged' };
     return { kind: 'valid', identicalMoments: [...identicalMoments], records: otherRecords };
   } catch {

@@ -26,6 +26,15 @@ test('a moment that a backup import would refuse is not saved', async () => {
   expect(journal.records.getActiveMoments()).toEqual([]);
 });
 
+test('a rating that a backup import would refuse is not stored', async () => {
+  const moment = buildMoment();
+  const { journal } = await openTestJournal({ moments: [moment] });
+
+  await expect(rateMoment(journal, moment.id, 0)).rejects.toThrow('rating');
+
+  expect(journal.records.getActiveMoments()).toEqual([moment]);
+});
+
 test('a tag typed in another letter case reuses the existing record', async () => {
   const tag = buildLabel({ label: 'Smoky' });
   const { journal } = await openTestJournal({ tags: [tag] });

@@ -51,7 +51,10 @@ export function rateMoment(
   momentId: string,
   rating: number | undefined,
 ): Promise<void> {
-  return updateMoment(journal, momentId, () => ({ rating, sourceRating: undefined }));
+  return updateMoment(journal, momentId, (moment) => {
+    assertValidMoment({ ...moment, rating });
+    return { rating, sourceRating: undefined };
+  });
 }
 
 /** Moves the moment to Recently Deleted. */

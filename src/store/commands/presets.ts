@@ -4,6 +4,7 @@ import {
   type FilterPreset,
 } from '../../domain/filterPreset';
 import { parseName } from '../../domain/parseName';
+import { assertValidPreset } from '../../domain/recordSchemas';
 import { reviseRecord, type Timestamp } from '../../domain/syncedRecord';
 import type { Journal } from '../Journal';
 
@@ -13,12 +14,14 @@ export function createPreset(
   criteria: FilterCriteria,
 ): Promise<void> {
   return journal.runCommand((transaction) => {
-    transaction.putRecord('presets', {
+    const preset = {
       id: journal.createId(),
       name: parseName(name, MAX_PRESET_NAME_LENGTH),
       criteria,
       updatedAt: transaction.now,
-    });
+    };
+    assertValidPreset(preset);
+    transaction.putRecord('presets', preset);
   });
 }
 
