@@ -4,6 +4,7 @@ import { writeCatalogFile } from '../test/serverSteps';
 import { readCatalogFiles } from './readCatalogFiles';
 
 const HEADER = 'id,name,category,producer\n';
+const BANDOL_ENTRY = { id: '1', metadata: { name: 'Rosé, Bandol', category: 'wine' } };
 const VALID_CSV = `${HEADER}1,Foghorn Porter,beer,Low Tide\n`;
 
 test('a file as a spreadsheet saves it is read like a clean one', async (context) => {
@@ -12,11 +13,24 @@ test('a file as a spreadsheet saves it is read like a clean one', async (context
 
   const entries = await readCatalogFiles([await writeCatalogFile(context, csv)]);
 
-  assert.deepEqual(entries, [{ id: '1', metadata: { name: 'Rosé, Bandol', category: 'wine' } }]);
+  assert.deepEqual(entries, [BANDOL_ENTRY]);
 });
+
+for (const [label, csv] of [
+  ['semicolons', 'id;name;category;producer\n1;Rosé, Bandol;wine;\n'],
+  ['tabs', 'id\tname\tcategory\tproducer\n1\tRosé, Bandol\twine\t\n'],
+  ['a line of spaces', `${HEADER}  \n1,"Rosé, Bandol",wine,\n`],
+]) {
+  test(`a file with ${label} is read`, async (context) => {
+    const entries = await readCatalogFiles([await writeCatalogFile(context, csv)]);
+
+    assert.deepEqual(entries, [BANDOL_ENTRY]);
+  });
+}
 
 for (const [label, csv, expectedMessage] of [
   ['a missing column', 'id,name,category\n', /catalog\.csv: row 1: .* lacks producer/],
+  ['a title above the header', `Price list\n${VALID_CSV}`, /the header \["Price list"\] lacks id/],
   ['no rows', HEADER, /catalog\.csv: the file has no drinks/],
   ['an unknown category', `${VALID_CSV}2,Dry,cider,\n`, /catalog\.csv: row 3: category must be/],
   ['an empty name', `${VALID_CSV}2, ,beer,\n`, /row 3: name must be/],

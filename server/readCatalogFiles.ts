@@ -12,6 +12,9 @@ const COLUMNS = ['id', 'name', 'category', 'producer'] as const;
 /** What decoding puts in place of bytes that are not UTF-8. */
 const REPLACEMENT_CHARACTER = '\ufffd';
 
+/** The first match in a file is in its header. */
+const DELIMITER = /[,;\t]/;
+
 const rowSchema = catalogDrinkSchema.and({ id: lineSchema.atLeastLength(1) });
 
 type CsvRecord = Record<string, string>;
@@ -20,7 +23,9 @@ function parseHeader(header: string[]): string[] {
   const columns = header.map((column) => column.trim().toLowerCase());
   const missingColumns = COLUMNS.filter((column) => !columns.includes(column));
   if (missingColumns.length > 0) {
-    throw new Error(`row 1: the comma-separated header lacks ${missingColumns.join(', ')}`);
+    throw new Error(
+      `row 1: the header ${JSON.stringify(header)} lacks ${missingColumns.join(', ')}`,
+    );
   }
   return columns;
 }
@@ -42,10 +47,12 @@ function addEntries(csv: Buffer, entriesById: Map<string, CatalogEntry>): void {
   const rows = parse<{ record: CsvRecord; info: { lines: number } }>(csv, {
     bom: true,
     columns: parseHeader,
+    delimiter: DELIMITER.exec(csv.toString())?.[0],
     info: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
+    trim: true,
   });
   if (rows.length === 0) throw new Error('the file has no drinks');
   for (const { record, info } of rows) {
