@@ -21,8 +21,12 @@ async function listFileNames(directoryUri: string): Promise<string[]> {
 
 /** `handle.readBytes` can return fewer bytes anywhere; only an empty result ends the file. */
 async function readBytesFully(handle: FileHandle, byteCount: number): Promise<Uint8Array> {
+  const firstChunk = await handle.readBytes(byteCount);
+  if (firstChunk.length === byteCount) return firstChunk;
+
   const bytes = new Uint8Array(byteCount);
-  let offset = 0;
+  bytes.set(firstChunk);
+  let offset = firstChunk.length;
   while (offset < byteCount) {
     const chunk = await handle.readBytes(byteCount - offset);
     if (chunk.length === 0) return bytes.slice(0, offset);
