@@ -26,7 +26,7 @@ type ColumnName = string | undefined;
 
 /** Ways to write "no value". 1001 is CellarTracker's year for a non-vintage wine. */
 const PLACEHOLDER =
-  /^([-–—?]+|(0|1[.,\s]?001)([.,]0+)?|n[./]?[av]\.?|non[ -]?vintage|none|null|unknown)$/i;
+  /^([-–—?]+|(0|1[.,\s]?001)([.,]0+)?|#?n[./]?[av]\.?|non[ -]?vintage|none|null|unknown)$/i;
 
 /** Reads the cells of one row, and collects those that are not what their column should hold. */
 export class SourceRow {

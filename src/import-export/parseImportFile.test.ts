@@ -77,6 +77,16 @@ test('a table without a header keeps its first row', () => {
   expect(moments.map(({ name }) => name)).toEqual(['Barolo', 'Soave']);
 });
 
+test('a note with a check box does not make its file JSON', () => {
+  const note = 'Tar\n[ ] buy again';
+
+  expect(planFile(`Wine,Notes\nBarolo,"${note}"`).moments[0].note).toBe(note);
+});
+
+test('a final row that counts the drinks is left out', () => {
+  expect(planFile('Wine,Rating\nBarolo,4\nTotal: 1 wine,').moments).toHaveLength(1);
+});
+
 test('a single column of names is a table', () => {
   expect(planFile('Wine\nBarolo\nSoave').moments).toHaveLength(2);
 });

@@ -9,7 +9,7 @@ export const COLUMN_ALIASES: Record<Exclude<Field, 'category'>, string[]> = {
   name: splitWords(`
     winename beername whiskyname whiskeyname drinkname productname name navn namn naam nom nombre
     nome wine beer whisky whiskey spirit bourbon rum gin drink wein vin vino vinho wijn bier biere
-    birra cerveza cerveja ol cuvee expression product title label bottle`),
+    birra cerveza cerveja ol cuvee expression product title label bottle bottling`),
   producer: splitWords(`
     producer winery brewery breweryname distillery brewer distiller maker brand estate domaine
     chateau produsent producent producteur productor produttore produtor erzeuger hersteller
@@ -24,8 +24,8 @@ export const COLUMN_ALIASES: Record<Exclude<Field, 'category'>, string[]> = {
     dato datum fecha data when tasted consumed drunk timestamp createdat yearconsumed`),
   note: splitWords(`
     mynotes yournotes tastingnotes tastingnote notes note comments comment review remarks
-    description notat notater notiz notizen kommentar bemerkung commentaire commentaires notas
-    comentarios commento anteckningar opmerkingen`),
+    thoughts impressions verdict description notat notater notiz notizen kommentar bemerkung
+    bemerkungen anmerkungen commentaire commentaires notas comentarios commento anteckningar opmerkingen`),
   vintage: splitWords(
     'vintage year jahrgang millesime annee anada cosecha annata safra argang jaar',
   ),

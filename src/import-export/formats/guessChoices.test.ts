@@ -39,3 +39,27 @@ test('a column of categories gives each row its own', () => {
 
   expect(moments.map(({ category }) => category)).toEqual(['wine', 'beer', 'spirit']);
 });
+
+test.each([
+  ['Rating (out of 10)', 10],
+  ['Score /20', 20],
+  ['Stars 1-10', 10],
+])('low scores under "%s" are out of %i', (column, expected) => {
+  expect(guessFromText(`Wine,${column}\nBarolo,4\nSoave,5`).ratingScale).toBe(expected);
+});
+
+test('the styles of a mixed list give each row its category', () => {
+  const { moments } = planFile('Name,Type\nA,Red\nB,IPA\nC,Single malt whisky\nD,White wine');
+
+  expect(moments.map(({ category }) => category)).toEqual(['wine', 'beer', 'spirit', 'wine']);
+});
+
+test('a style that wine shares does not split a list of beers', () => {
+  const { moments } = planFile('Name,Type\nA,Red\nB,IPA\nC,Stout\nD,Rye');
+
+  expect(moments.map(({ category }) => category)).toEqual(['beer', 'beer', 'beer', 'beer']);
+});
+
+test('a year beside a month and a day is not the vintage', () => {
+  expect(guessFromText('Beer,Year,Month,Day\nOrval,2023,3,14').columns.vintage).toBeUndefined();
+});

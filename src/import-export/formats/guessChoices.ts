@@ -3,7 +3,7 @@ import { CATEGORIES, type Category } from '../../domain/drink';
 import { normalizeText, tokenizeText } from '../../domain/text';
 import { FIELDS, type ColumnMapping, type SpreadsheetChoices } from '../importChoices';
 import { getColumnKey, type Table } from '../table/Table';
-import { parseCategory } from '../values/parseKeyword';
+import { parseCategory, parseCategoryName, parseCertainCategory } from '../values/parseCategory';
 import { parseRating, RATING_SCALES, type RatingScale } from '../values/parseRating';
 import { COLUMN_ALIASES, EXCLUDED_COLUMN_WORDS } from './columnAliases';
 import { listUnmappedColumns } from './spreadsheet';
@@ -18,6 +18,9 @@ const CATEGORY_HEADER_PATTERNS: Record<Category, RegExp> = {
   spirit: /\b(spirit|whisk|d[ie]still|proof\b)/,
 };
 
+/** Matches "Score /100", "Rating (out of 10)", "Stars 1-5" and "Note sur 20". */
+const HEADER_SCALE = /\b(5|10|20|100)\b/;
+
 function doMostMatch<T>(values: T[], isMatch: (value: T) => unknown): boolean {
   return values.length > 0 && values.filter(isMatch).length >= values.length * MIN_MATCHING_SHARE;
 }
@@ -31,10 +34,25 @@ function containsAlias(columnName: string, alias: string): boolean {
   return words.includes(alias) && !words.some((word) => EXCLUDED_COLUMN_WORDS.includes(word));
 }
 
+function findHeaderCategories(table: Table): Category[] {
+  const header = normalizeText(table.columnNames.join(' '));
+  return CATEGORIES.filter((category) => CATEGORY_HEADER_PATTERNS[category].test(header));
+}
+
+/** True if `styleColumn` tells the categories of a mixed list apart: "Red", "IPA", "Bourbon". */
+function hasMixedStyles(table: Table, styleColumn: string | undefined): boolean {
+  if (styleColumn === undefined || findHeaderCategories(table).length === 1) return false;
+  const styles = table.getValues(styleColumn, SAMPLE_ROW_COUNT);
+  const categories = new Set(styles.flatMap((style) => parseCertainCategory(style) ?? []));
+  return categories.size > 1 && doMostMatch(styles, parseCategory);
+}
+
 function guessColumns(table: Table): ColumnMapping {
   const getSample = (name: string): string[] => table.getValues(name, SAMPLE_ROW_COUNT);
   const columns: ColumnMapping = {
-    category: table.filledColumnNames.find((name) => doMostMatch(getSample(name), parseCategory)),
+    category: table.filledColumnNames.find((name) =>
+      doMostMatch(getSample(name), parseCategoryName),
+    ),
     // "Note" and "nota" mean a score in French, German, Spanish and Portuguese.
     rating: table.filledColumnNames.find(
       (name) =>
@@ -49,14 +67,15 @@ function guessColumns(table: Table): ColumnMapping {
         .find(Boolean);
     }
   }
+  // Beside a month and a day, "Year" is part of the date.
+  const hasDateParts = table.hasColumn('month') && table.hasColumn('day');
+  if (hasDateParts && isAlias(columns.vintage ?? '', 'year')) columns.vintage = undefined;
+  if (hasMixedStyles(table, columns.style)) columns.category ??= columns.style;
   return columns;
 }
 
 function guessCategory(table: Table, { name, style }: ColumnMapping): Category {
-  const header = normalizeText(table.columnNames.join(' '));
-  const namedCategory = CATEGORIES.find((category) =>
-    CATEGORY_HEADER_PATTERNS[category].test(header),
-  );
+  const [namedCategory] = findHeaderCategories(table);
   if (namedCategory) return namedCategory;
 
   const texts = [name, style].flatMap((column) =>
@@ -65,11 +84,16 @@ function guessCategory(table: Table, { name, style }: ColumnMapping): Category {
   return pickCategory(collectCategoryEvidence(tokenizeText(texts.join(' ')))) ?? 'wine';
 }
 
-/** Returns the smallest scale that holds most scores of `column`. */
+/** Returns the scale that `column` names, or else the smallest that holds most of its scores. */
 export function guessRatingScale(table: Table, column: string | undefined): RatingScale {
   const texts = column === undefined ? [] : table.getValues(column, SAMPLE_ROW_COUNT);
   const scores = texts.flatMap((text) => parseRating(text, 100)?.sourceRating ?? []);
-  return RATING_SCALES.find((scale) => doMostMatch(scores, (score) => score <= scale)) ?? 5;
+  const minScale = Number(HEADER_SCALE.exec(column ?? '')?.[1] ?? 0);
+  return (
+    RATING_SCALES.find(
+      (scale) => scale >= minScale && doMostMatch(scores, (score) => score <= scale),
+    ) ?? 5
+  );
 }
 
 /** Returns what the mapping step preselects. */

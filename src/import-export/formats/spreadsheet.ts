@@ -2,8 +2,9 @@ import { validate as isUuid } from 'uuid';
 import type { ColumnMapping, ImportChoices } from '../importChoices';
 import type { SourceRow } from '../SourceRow';
 import type { Table } from '../table/Table';
+import { parseBoolean } from '../values/parseBoolean';
+import { parseCategory } from '../values/parseCategory';
 import { parseDate } from '../values/parseDate';
-import { parseBoolean, parseCategory } from '../values/parseKeyword';
 import { parseNumber } from '../values/parseNumber';
 import type { ImportFormat, KeyPart } from './importFormat';
 

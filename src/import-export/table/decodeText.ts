@@ -1,7 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { analyse as rankEncodings } from 'chardet';
 
-const SAMPLE_BYTE_COUNT = 16_384;
+const SAMPLE_BYTE_COUNT = 4096;
 const LEADING_CONTEXT_BYTE_COUNT = 1024;
 const MAX_ASCII_BYTE = 0x7f;
 /** chardet's score for valid UTF-8 with up to three accents. Prose can score higher as Latin-1. */

@@ -13,7 +13,7 @@ const QUOTED_TEXT = /"[^"]*"/g;
 const QUOTE_OR_SEPARATOR = new RegExp(`["\\r\\n${DELIMITERS.join('')}]`, 'g');
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const NUMBER_OR_DATE = /^\s*[-$€£]?\d[\d\s.,:/€-]*$/;
-const SUMMARY_LABEL = /^\s*((grand |sub)?totals?|sum|average):?\s*$/i;
+const SUMMARY_LABEL = /^\s*((grand |sub)?totals?|sum|average)\s*(:\s*(\d.*)?)?$/i;
 
 interface DelimiterScore {
   delimiter: string;

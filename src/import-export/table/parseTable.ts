@@ -4,7 +4,8 @@ import { parseJsonTable } from './parseJsonTable';
 import { getColumnKey, type Table } from './Table';
 
 const PREFIX_LENGTH = 200;
-const JSON_START = /^\s*(\[\s*[{\]]|\{\s*")/m;
+/** A line that starts with "[ ]" and goes on is a check box in a note. */
+const JSON_START = /^\s*(\[\s*\{|\[\s*\]\s*$|\{\s*")/m;
 const MARKUP_OR_BINARY = /^\s*<|\0\0/;
 
 export function parseTable(text: string, knownKeys: ReadonlySet<string>): Table {

@@ -24,12 +24,14 @@ const MONTH_PATTERNS = [
   /^(de[csz]|dic)/,
 ];
 
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
+/** An English weekday, or one in any language if a comma follows it. */
+const WEEKDAY = /^((mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?|[a-z-]+\.?,) /;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/;
 // "24-03-09" is excluded, since its year can be at either end.
 const YEAR_LAST = /^(?!\d\d-\d\d-\d\d$)(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
-const DAY_BEFORE_NAME = /^(\d\d?)(?:st|nd|rd|th|\.)?[ -]([a-z]+)\.?,?[ -](\d{4}|\d\d)$/;
+const DAY_BEFORE_NAME =
+  /^(\d\d?)(?:st|nd|rd|th|\.)?[ -](?:de |of )?([a-z]+)\.?,?[ -](?:de )?(\d{4}|\d\d)$/;
 const DAY_AFTER_NAME = /^([a-z]+)\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})$/;
 
 type DateFields = [year?: string, month?: string, day?: string];

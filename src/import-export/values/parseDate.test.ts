@@ -12,6 +12,9 @@ test.each([
   '29-Mar-24',
   '29. März 2024',
   'Friday, March 29th, 2024',
+  'Fr., 29.03.2024',
+  '29 de marzo de 2024',
+  '29th of March 2024',
   '45380',
 ])('"%s" is 29 March 2024, without a time', (text) => {
   expect(parseDate(text)).toEqual({ wallTimeMs: Date.parse('2024-03-29'), hasTime: false });
@@ -21,6 +24,10 @@ test.each([
   ['2024-03-29 18:00', '18:00:00', undefined],
   ['3/29/2024 12:05 AM', '00:05:00', undefined],
   ['Mar 29, 2024 at 6:00\u202fPM', '18:00:00', undefined],
+  ['2024/03/29 6:00:07 p.m.', '18:00:07', undefined],
+  ['2024/03/29 6:00:07 PM EST', '18:00:07', undefined],
+  ['29.03.24 18:00 Uhr', '18:00:00', undefined],
+  ['March 29, 2024 6:00 PM (GMT+1)', '18:00:00', 60],
   ['45380,75', '18:00:00', undefined],
   ['2024-03-29T18:00:07.123Z', '18:00:07', 0],
   ['2024-03-29T18:00:07+05:30', '18:00:07', 330],

@@ -16,7 +16,9 @@ export interface SourceDate {
 const SECOND_MS = 1000;
 const MAX_DATE_LENGTH = 60;
 const DATE_AND_TIME =
-  /^(.+?)(?:t|,? (?:at )?)([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)? ?([ap]m)? ?(\S*)$/;
+  /^(.+?)(?:t|,? (?:at )?)([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\b\.?)? ?\(?([^\s)]*)\)?$/;
+/** "EST" or the German "Uhr". An abbreviation can name several zones, so it gives no offset. */
+const TIME_SUFFIX = /^([a-z]{1,3}t|uhr|h)$/;
 
 /** A spreadsheet shows an unformatted date as its number of days since this one. */
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
@@ -32,7 +34,7 @@ function parseSerialNumber(text: string): SourceDate | undefined {
 
 function toHourOfDay(hour: number, meridiem: string | undefined): number {
   if (meridiem === undefined) return hour;
-  return (hour % 12) + (meridiem === 'pm' ? 12 : 0);
+  return (hour % 12) + (meridiem === 'p' ? 12 : 0);
 }
 
 /** Reads a date with an optional time and offset. `order` applies only to dates like 03/04/2024. */
@@ -46,7 +48,7 @@ export function parseDateInOrder(text: string, order: DateOrder): SourceDate | u
   if (hour === undefined) return { wallTimeMs: dateMs, hasTime: false };
 
   const utcOffsetMinutes = zone ? parseUtcOffset(zone) : undefined;
-  if (zone && utcOffsetMinutes === undefined) return undefined;
+  if (zone && utcOffsetMinutes === undefined && !TIME_SUFFIX.test(zone)) return undefined;
   const minuteOfDay = toHourOfDay(Number(hour), meridiem) * 60 + Number(minute);
   const wallTimeMs = dateMs + minuteOfDay * MINUTE_MS + Number(second) * SECOND_MS;
   return { wallTimeMs, hasTime: true, utcOffsetMinutes };

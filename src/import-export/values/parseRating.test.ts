@@ -5,6 +5,9 @@ test.each([
   ['3.75', 5, 4],
   ['4,2', 5, 4],
   ['4.5 stars', 5, 4.5],
+  ['4½', 5, 4.5],
+  ['3 1/2', 5, 3.5],
+  ['93+', 100, 4.5],
   ['7.5', 10, 4],
   ['16', 20, 3],
   ['59', 100, 0.5],
@@ -20,8 +23,8 @@ test.each([
   expect(parseRating(text, scale).rating).toBe(expected);
 });
 
-test('a score of 0 is no rating', () => {
-  expect(parseRating('0', 5)).toEqual({});
+test.each(['0', '☆☆☆☆☆'])('"%s" is no rating', (text) => {
+  expect(parseRating(text, 5)).toEqual({});
 });
 
 test.each(['6', '-1', '3-4', '4/7', 'NaN', 'Infinity', '#REF!', 'about 4'])(
