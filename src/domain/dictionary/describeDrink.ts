@@ -7,7 +7,7 @@ const GRAPE_COLOR_BY_STYLE = new Map<string, LiquidColor>([
 ]);
 
 /** What a set of terms says about one drink, directly or by implication. */
-export interface DrinkDescription {
+interface DrinkDescription {
   grapes: Term[];
   style?: Term;
   region?: Term;
@@ -27,7 +27,10 @@ function getSharedColor(grapes: readonly Term[]): LiquidColor | undefined {
   return grapes.every((grape) => grape.color === color) ? color : undefined;
 }
 
-/** Sancerre implies Sauvignon Blanc, Sancerre Rouge Pinot Noir, and Burgundy alone neither. */
+/**
+ * Returns the grapes of `region` that have the wine's color: Sauvignon Blanc for Sancerre, Pinot
+ * Noir for Sancerre Rouge, and none for Burgundy, whose color is unknown.
+ */
 function getImpliedGrapes(region: Term, styles: Term[], statedColor?: LiquidColor): Term[] {
   const { grapes = [], style } = region;
   if (style && !isWineColor(style)) {
@@ -52,7 +55,7 @@ export function describeDrink(terms: readonly Term[]): DrinkDescription {
     namedGrapes.length === 0 && region
       ? getImpliedGrapes(region, styles, statedColor)
       : namedGrapes;
-  // A region's usual color gives way to a stated color or grape; Champagne stays sparkling.
+  // A stated color or grape overrides a region's usual color, but not a style such as Sparkling.
   const isColorKnown = statedColor !== undefined || namedGrapes.length > 0;
   if (region?.style && !(isColorKnown && isWineColor(region.style))) styles.push(region.style);
   const style = pickMostSpecific(styles);

@@ -2,7 +2,7 @@ import type { Category } from '../drink';
 import { getOrCreate } from '../getOrCreate';
 import { tokenizeText } from '../text';
 import { getTerms } from './getTerms';
-import type { Term } from './term';
+import { appliesToCategory, type Term } from './term';
 
 export interface TermMatch {
   term: Term;
@@ -51,7 +51,7 @@ function findLongestTerm(
     node = node.children?.get(expandSaint(tokens[index] ?? ''));
     if (!node) break;
     const term = category
-      ? node.terms.find((candidate) => (candidate.category ?? category) === category)
+      ? node.terms.find((candidate) => appliesToCategory(candidate, category))
       : node.terms[0];
     if (term) match = { term, homonyms: node.terms, startIndex, endIndex: index + 1 };
   }
@@ -78,7 +78,7 @@ export function findTermsInText(text: string, category?: Category): Term[] {
   return findTerms(tokenizeText(text), category).map(({ term }) => term);
 }
 
-/** Omits countries and states, which in a name are often not the origin: "Kentucky Breakfast Stout". */
+/** Omits countries and states, which in a name are often not the origin: "Texas Sunrise Stout". */
 export function findTermsInName(name: string, category?: Category): Term[] {
   return findTermsInText(name, category).filter((term) => term.category !== undefined);
 }

@@ -36,7 +36,7 @@ test('findGrapeNames lists each named grape once', () => {
   expect(findGrapeNames('Barolo Shiraz/Syrah, Garnacha')).toEqual(['Syrah', 'Grenache']);
 });
 
-test.each(['Riesling aus alten Reben', 'Kentucky Breakfast Stout'])(
+test.each(['Riesling aus alten Reben', 'Texas Sunrise Stout'])(
   'a word of "%s" that spells a country or state is not its region',
   (name) => {
     expect(inferDrinkFields(name, 2027).region).toBeUndefined();

@@ -1,7 +1,7 @@
 import type { Category } from '../drink';
 import { normalizeText } from '../text';
 import { getTerms } from './getTerms';
-import type { DescriptorKind, Term } from './term';
+import { appliesToCategory, type DescriptorKind, type Term } from './term';
 
 interface Suggestion {
   term: Term;
@@ -38,7 +38,7 @@ export function suggestTerms(
   const query = ` ${normalizeText(typedText)}`;
   const matches = (suggestionsByKind[kind] ??= buildSuggestions(kind)).filter(
     ({ term, searchText }) =>
-      searchText.includes(query) && (!category || (term.category ?? category) === category),
+      searchText.includes(query) && (!category || appliesToCategory(term, category)),
   );
   const leadingMatches = matches.filter(({ searchText }) => searchText.startsWith(query));
   return [...new Set([...leadingMatches, ...matches])].slice(0, limit).map(({ term }) => term.name);

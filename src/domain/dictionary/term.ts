@@ -31,6 +31,11 @@ export function isDescriptor(term: Term): boolean {
   return term.kind !== 'keyword' && term.kind !== 'brand';
 }
 
+/** True if `term` belongs to `category`, or to every category, as a country does. */
+export function appliesToCategory(term: Term, category: Category): boolean {
+  return term.category === undefined || term.category === category;
+}
+
 /** Returns `term`, then its ancestors from the nearest. */
 export function getLineage(term: Term): Term[] {
   return term.parent ? [term, ...getLineage(term.parent)] : [term];
@@ -41,7 +46,9 @@ export function isWineColor(term: Term): boolean {
   return term.category === 'wine' && (term.isGeneric === true || term.color === 'rose');
 }
 
-/** Terms of one aspect answer the same question: which grape, which color, which country. */
+/**
+ * Returns the property of a drink that `term` states: its grape, color, region, country and so on.
+ */
 export function getAspect(term: Term): string {
   if (isWineColor(term)) return 'color';
   return term.isGeneric ? `generic ${term.kind}` : term.kind;

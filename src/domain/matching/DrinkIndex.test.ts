@@ -72,13 +72,21 @@ test('removing the latest moment of a drink promotes the previous one', () => {
   expect(index.suggestDrinks('house', 5)).toEqual([{ latestMoment: older, momentCount: 1 }]);
 });
 
-test('removing the only moment of a drink removes the drink', () => {
+test('removing the only moment of a drink removes its suggestion', () => {
   const moment = buildMoment();
   const index = new DrinkIndex([moment]);
 
   index.removeMoment(moment);
 
   expect(index.suggestDrinks('', 5)).toEqual([]);
+});
+
+test('removing the only moment of a drink removes its name from the lookup', () => {
+  const moment = buildMoment();
+  const index = new DrinkIndex([moment]);
+
+  index.removeMoment(moment);
+
   expect(index.hasDrinkNamed(moment.name)).toBe(false);
 });
 

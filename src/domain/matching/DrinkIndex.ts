@@ -14,7 +14,7 @@ const MAX_CANDIDATE_COUNT = 12;
 /** A token with more drinks than this adds candidates only if no rarer token found any. */
 const MAX_RARE_DRINK_COUNT = 60;
 
-export interface DrinkSuggestion {
+interface DrinkSuggestion {
   latestMoment: Moment;
   momentCount: number;
 }
@@ -23,7 +23,7 @@ export interface DrinkSuggestion {
 export class DrinkIndex implements MomentIndex {
   readonly producers = new ProducerIndex();
   private readonly drinksByKey = new Map<string, LoggedDrink>();
-  /** Spares a repeat, spelled exactly as before, from being tokenized again. */
+  /** A cache that avoids tokenizing a name and producer more than once. */
   private readonly drinksBySpelling = new Map<string, LoggedDrink>();
   private readonly activeDrinks = new Set<LoggedDrink>();
   private readonly tokenIndex = new TokenIndex<LoggedDrink>();

@@ -12,7 +12,7 @@ export function foldConfusables(token: string): string {
 }
 
 /** Returns the edits that a word of `length` letters tolerates: one from five, two from nine. */
-export function getMaxEditCount(length: number): number {
+function getMaxEditCount(length: number): number {
   if (length >= MIN_LENGTH_FOR_TWO_EDITS) return 2;
   return length >= MIN_LENGTH_FOR_ONE_EDIT ? 1 : 0;
 }

@@ -7,10 +7,10 @@ import { getWordTerms, isProper, readWords, type Word } from './words';
 const QUOTATION = /(?:^|\s)["“„«‘'](.{2,80}?)["”“»’'](?=$|[\s,.;)])/;
 /** A phrase ends after a vintage, and before "by": "Decoy Merlot by Duckhorn". */
 const PHRASE_END = /\b20\d\d\b| (?=by )/gi;
-/** "Rosé & Orange" does not say which of the two an entry is. */
+/** Joins alternatives in a heading, which then gives an entry no term: "Rosé & Orange". */
 const HEADING_CONJUNCTION = /[&+/]|\s(?:and|or|et|y|e|und)\s/i;
 
-/** The words between two separators: "Pale Ale, Sierra Nevada (California)" has three phrases. */
+/** The words between two separators: "Porter, Harbor Brewing (Oregon)" has three phrases. */
 export interface Phrase {
   words: Word[];
   /** Menus put the drink's own name in quotation marks. */
@@ -42,14 +42,14 @@ function readPhrases(text: string, category: Category): Phrase[] {
   );
 }
 
-/** Omits the phrases that only mention a term in passing: "rich with a hint of sherry". */
+/** Omits the phrases that only mention a term in passing: "smells faintly of sherry". */
 export function getFactualWords(phrases: readonly Phrase[]): Word[] {
   return phrases.flatMap(({ words }) =>
     words.filter(isProper).length <= words.filter(({ term }) => term).length ? words : [],
   );
 }
 
-/** Each of `sources` adds only the aspects that the earlier ones left unknown. */
+/** Returns the terms of `sources`. Each source adds only the aspects that the earlier ones lack. */
 function selectTerms(sources: readonly Word[][]): Term[] {
   const terms: Term[] = [];
   for (const words of sources) {

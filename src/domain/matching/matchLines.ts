@@ -23,7 +23,7 @@ interface ResultFields {
   price?: string;
 }
 
-export interface HadResult extends ResultFields {
+interface HadResult extends ResultFields {
   bucket: 'had';
   /** The latest moment of the drink. */
   moment: Moment;
@@ -33,11 +33,11 @@ export interface HadResult extends ResultFields {
   lastDate?: LocalDate;
 }
 
-export interface MatchResult extends ResultFields, Fit {
+interface MatchResult extends ResultFields, Fit {
   bucket: 'match';
 }
 
-export interface NewResult extends ResultFields {
+interface NewResult extends ResultFields {
   bucket: 'new';
   /** The line's producer as the journal spells it, if it has another of their drinks. */
   knownProducer?: string;

@@ -1,5 +1,6 @@
 import { CATEGORIES } from '../drink';
 import { findStrength } from '../menu/figures';
+import { DETAIL_SEPARATOR } from '../menu/menuEntry';
 import { splitPrice } from '../menu/price';
 import { truncateText } from '../text';
 import { removeFigures } from './removeFigures';
@@ -13,7 +14,7 @@ export interface MenuLine {
   price?: string;
 }
 
-/** A menu line, taken apart. */
+/** A `MenuLine`, split into the parts that matching uses. */
 export interface ListedDrink {
   /** The line without its price, strength, serving size and description. */
   text: string;
@@ -28,14 +29,13 @@ export interface ListedDrink {
 /** Punctuation between the parts of a line. A hyphen or a slash counts only beside a space. */
 export const PHRASE_SEPARATOR = /[,;:|•·©®~()[\]–—]| [-/]|[-/] | [.*] /;
 
-/** Two or more lowercase words that end a capitalized line: "Alamos Malbec, rich and plummy". */
+/** Two or more lowercase words that end a capitalized line: "Kestrel Malbec, rich and plummy". */
 const INLINE_DESCRIPTION = /^(.*\p{Lu}\P{Lu}*?)(?:[,:]| [-–—|]) (\p{Ll}+,? \p{Ll}\P{Lu}*)$/u;
 const MIN_PROSE_WORD_COUNT = 2;
-/** "’19", unless the mark opens a quotation. */
+/** A two-digit year after an apostrophe that opens no quotation: "’19". */
 const SHORT_VINTAGE = /(?<=^|\s)['‘’](\d\d)(?=$|[\s,])(?!.*['’](?:$|[\s,]))/;
-/** "2019er", or "2019/20" where either may be served. */
+/** A vintage with a German suffix or an alternative year: "2019er", "2019/20". */
 const VINTAGE_SUFFIX = /(\b(?:19|20)\d\d|['‘’]\d\d)(?:er|\/\d\d)\b/i;
-const DETAIL_SEPARATOR = ' · ';
 /** Bounds the work per line; no drink needs more to be identified. */
 const MAX_TEXT_LENGTH = 400;
 
@@ -46,7 +46,10 @@ function normalizeVintage(text: string, currentYear: number): string {
   });
 }
 
-/** "rich and plummy" is a description, while "pinot noir" and "gran reserva" continue the name. */
+/**
+ * Splits off a lowercase ending of unknown words, such as "rich and plummy". Dictionary words such
+ * as "pinot noir" stay in the name.
+ */
 function splitInlineDescription(text: string): { name: string; description?: string } {
   const [, name = text, description = ''] = INLINE_DESCRIPTION.exec(text) ?? [];
   const isProse = CATEGORIES.every(
@@ -55,6 +58,7 @@ function splitInlineDescription(text: string): { name: string; description?: str
   return isProse ? { name, description } : { name: text };
 }
 
+/** Separates the name in each of `lines` from its figures, continuations and headings. */
 export function readLines(lines: readonly MenuLine[], currentYear: number): ListedDrink[] {
   const details = lines.map(({ detail }) => (detail ? detail.split(DETAIL_SEPARATOR) : []));
   return lines.map((line, index) => {

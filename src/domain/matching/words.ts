@@ -12,7 +12,7 @@ import { isFiller, QUALIFIERS, STATE_CODES } from './vocabulary';
  * A `descriptor` is part of a grape, style or region, and a `keyword` is another word of the trade
  * ("Old Vine"). A `proper` word is in no list, so it must be the name of a producer or a drink.
  */
-export type WordRole = 'filler' | 'number' | 'qualifier' | 'descriptor' | 'keyword' | 'proper';
+type WordRole = 'filler' | 'number' | 'qualifier' | 'descriptor' | 'keyword' | 'proper';
 
 export interface Word {
   token: string;
@@ -82,6 +82,10 @@ export function isTown(word: Word, words: readonly Word[]): boolean {
   const next = words[words.indexOf(word) + 1];
   if (next?.term) return next.term.kind === 'region' && next.term.isGeneric === true;
   return STATE_CODES.has(next?.token ?? '');
+}
+
+export function isCodeOrTown(word: Word, words: readonly Word[]): boolean {
+  return word.token.length <= MAX_CODE_LENGTH || isTown(word, words);
 }
 
 /** Returns the distinct terms that `words` are part of, in order. */

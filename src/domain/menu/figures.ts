@@ -1,6 +1,6 @@
 /** Recognizers for the numbers on a menu that are not prices: vintages, strengths and servings. */
 
-/** German lists write "2022er". */
+/** A year, a short year or "NV". A German suffix may follow: "2022er". */
 const VINTAGE = /(?:^|[\s(,])((?:19|20)\d\d|['’‘]\d\d|N\.?V\.?)(?=$|[\s),]|er\b)/;
 const STRENGTH_FORMS = [
   /\b(?:abv|ibu|alc)[.:]? ?\d{1,3}(?:[.,]\d\d?)? ?%?/, // ABV: 5.2%

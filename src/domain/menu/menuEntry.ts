@@ -18,6 +18,8 @@ export interface ParsedMenuPage {
   omittedLines: RecognizedLine[];
 }
 
+export const DETAIL_SEPARATOR = ' · ';
+
 export function joinDetail(parts: (string | undefined)[]): string | undefined {
-  return [...new Set(parts)].filter(Boolean).join(' · ') || undefined;
+  return [...new Set(parts)].filter(Boolean).join(DETAIL_SEPARATOR) || undefined;
 }

@@ -20,18 +20,29 @@ export type { MenuEntry, ParsedMenuPage } from './menuEntry';
 
 /**
  * Groups the OCR lines of a menu or a shelf into one entry per drink; see docs/menu-parsing.md.
- * A line with fewer than three letters is dropped unless it is a brand or `isKnownDrinkName` accepts it.
+ * A line with fewer than three letters is kept only if it is a brand or passes `isKnownDrinkName`.
  */
 export function parseMenuPage(
   page: RecognizedPage,
   isKnownDrinkName: (text: string) => boolean = () => false,
 ): ParsedMenuPage {
-  const lines = addColumnUnits(straightenLines(prepareLines(page.lines)));
+  const cleanLines = prepareLines(page.lines);
+  const straightLines = straightenLines(cleanLines);
+  const lines = addColumnUnits(straightLines);
+
   const fragments = readFragments(lines, isKnownDrinkName);
   const shelfLabels = findShelfLabels(fragments);
   if (shelfLabels) return parseShelf(shelfLabels);
+  const textsWithFigures = attachFigures(fragments);
+  const texts = splitInlineNumbers(textsWithFigures);
 
-  const texts = splitInlineNumbers(attachFigures(fragments));
-  const rows = splitPricedLists(orderRows(buildRows(describeCells(texts))));
-  return composeEntries(recoverDrinks(groupRows(rows)));
+  const cells = describeCells(texts);
+  const unorderedRows = buildRows(cells);
+  const orderedRows = orderRows(unorderedRows);
+  const rows = splitPricedLists(orderedRows);
+
+  const initialBlocks = groupRows(rows);
+  const blocks = recoverDrinks(initialBlocks);
+
+  return composeEntries(blocks);
 }

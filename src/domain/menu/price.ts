@@ -22,13 +22,20 @@ const DECIMAL = /^\d{1,4}[.,]\d\d[+*]?$/;
 const SIGNED_AMOUNT = /^(?:[$£€]\d{1,4}(?:[.,]\d\d)?|\d{1,4}(?:[.,]\d\d)?€)$/;
 const STRENGTH_LABEL = /^(?:abv|alc|ibu)[.:]?$/i;
 const DIGITS = /^\d[\d.,–-]*[+*]?$/;
-/** Stands in place of a price. */
+/** A note in place of a price, such as "market price". */
 const PRICE_NOTE = /(?:^| )(m\.?p\.?|mkt|p\.?o\.?a\.?|s\/m|market price|sold out)$/i;
 /** Bounds the work per word and per line. */
 const MAX_WORD_LENGTH = 40;
 const MAX_PRICE_WORD_COUNT = 16;
 
-/** True for "9/34" and "$9/glass", but not for the vintages "2019/20" or the date "02/23". */
+export function hasPrice(item: { price?: string } | undefined): boolean {
+  return item?.price !== undefined;
+}
+
+/**
+ * True if the slash-separated `parts` of a word are prices and servings: "9/34" and "$9/glass", but
+ * not the vintages "2019/20" or the date "02/23".
+ */
 function isAmountList(parts: string[]): boolean {
   const isAmount = (part: string): boolean =>
     DIGITS.test(part) && !/^0\d/.test(part) && !findVintage(part);
@@ -52,7 +59,7 @@ function classifyWord(word: string): WordKind {
 }
 
 /** True if the number after `words` is a strength: they end in "ABV", but not in "5% ABV". */
-function awaitsStrength(words: string[]): boolean {
+function endsInStrengthLabel(words: string[]): boolean {
   return STRENGTH_LABEL.test(words.at(-1) ?? '') && !findStrength(words.slice(-2).join(' '));
 }
 
@@ -63,7 +70,7 @@ function classifyTail(words: string[]): WordKind[] {
     return isQuantity ? 'serving' : classifyWord(word);
   });
   const tailKinds = kinds.slice(kinds.lastIndexOf('text') + 1);
-  return awaitsStrength(words.slice(0, words.length - tailKinds.length))
+  return endsInStrengthLabel(words.slice(0, words.length - tailKinds.length))
     ? tailKinds.slice(1)
     : tailKinds;
 }
@@ -74,7 +81,7 @@ function isCertainPrice(kind: WordKind, index: number, kinds: WordKind[]): boole
   if (previous === 'leader' || previous === 'currency' || previous === 'serving') return true;
   // In "Glenfiddich 12 $ 14", the sign belongs to the number after it.
   if (next === 'currency') return kinds.findLast((last) => last !== 'serving') === 'currency';
-  // "9 glass / 34 bottle" and "9 | 34".
+  // A number is a price if a separator and another number follow: "9 glass / 34 bottle", "9 | 34".
   if (next === 'serving') return afterNext === 'separator' && kinds[index + 3] === 'number';
   return next === 'separator' && afterNext === 'number';
 }

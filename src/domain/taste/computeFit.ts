@@ -22,7 +22,10 @@ function describeAffinity({ totals }: Affinity): string {
   return rating >= MIN_LOVED_RATING ? `You love ${label}` : `You like ${label}`;
 }
 
-/** Prefers a grape, then a style, that would match alone: a region says less about a taste. */
+/**
+ * Returns the affinity to give as the reason: a grape, style or region, in that order, of at least
+ * `MIN_FIT_SCORE`.
+ */
 function selectReason(liked: readonly Affinity[]): Affinity | undefined {
   const strong = liked
     .filter(({ value }) => value >= MIN_FIT_SCORE)

@@ -22,7 +22,7 @@ export interface RankedFeature {
   isGeneric?: boolean;
 }
 
-export interface CategorySummary {
+interface CategorySummary {
   count: number;
   /** Absent if no moment of the category is rated. */
   averageRating?: number;

@@ -45,14 +45,8 @@ function readField(kind: DescriptorKind, text: string, category: Category): Term
     normalizeText(firstPart) !== '' &&
     !findFieldTerms(firstPart, category).some(isDescriptor);
   if (!isFreeText) return terms;
-  return [
-    createFreeTextFeature(
-      kind,
-      firstPart,
-      terms.find((term) => term.kind === kind),
-    ),
-    ...terms,
-  ];
+  const parent = terms.find((term) => term.kind === kind);
+  return [createFreeTextFeature(kind, firstPart, parent), ...terms];
 }
 
 function getFieldTerms(kind: DescriptorKind, text: string | undefined, category: Category): Term[] {

@@ -21,8 +21,8 @@ function areRelated(first: Feature, second: Feature): boolean {
 }
 
 /**
- * Returns the first `limit` of `ranked` that each tell something new: Barolo or Piedmont, but not
- * both of them and Italy.
+ * Returns the first `limit` of `ranked` of which none is an ancestor of another: Barolo or
+ * Piedmont, but not both.
  */
 export function selectDistinctFeatures<T extends FeatureTotals>(
   ranked: readonly T[],

@@ -7,14 +7,14 @@ export type Names = string;
  * `grapes` is a comma-separated list, given only where the region's name implies them. `style` is
  * what the region makes unless a label says otherwise; it is needed where the grapes do not tell.
  */
-export type RegionRow = readonly [names: Names, grapes?: string, style?: string];
+type RegionRow = readonly [names: Names, grapes?: string, style?: string];
 
 /** Without `color`, a style has the color of its parent. */
-export type StyleRow = readonly [names: Names, color?: LiquidColor];
+type StyleRow = readonly [names: Names, color?: LiquidColor];
 
 /** Rows by the display name of their parent, which an earlier row defines. */
 export type RegionTable = Readonly<Record<string, readonly RegionRow[]>>;
-export type StyleTable = Readonly<Record<string, readonly StyleRow[]>>;
+type StyleTable = Readonly<Record<string, readonly StyleRow[]>>;
 
 export interface StyleData {
   /** Top-level styles that are too broad to describe a taste. */

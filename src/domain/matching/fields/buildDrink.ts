@@ -8,13 +8,13 @@ import { getFactualWords, type LineWords } from '../lineWords';
 import { getWordTerms } from '../words';
 import { cleanName } from './cleanName';
 
-/** Returns the grape that completes a name under its heading: "Jordan" under "Chardonnay". */
+/** Returns the grape that completes a name under its heading: "Foxglove" under "Chardonnay". */
 function findHeadingGrape({ line, words, terms }: LineWords): Term | undefined {
-  const isTyped = getWordTerms(words).some(
+  const hasGrapeOrStyle = getWordTerms(words).some(
     ({ kind, grapes }) => kind !== 'region' || grapes?.length,
   );
   const [grape, ...otherGrapes] = terms.filter(({ kind }) => kind === 'grape');
-  if (isTyped || !grape || otherGrapes.length > 0) return undefined;
+  if (hasGrapeOrStyle || !grape || otherGrapes.length > 0) return undefined;
   return findTermsInText(line.headings.join()).includes(grape) ? grape : undefined;
 }
 

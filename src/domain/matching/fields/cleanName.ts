@@ -9,7 +9,7 @@ import { removeOrigin } from './removeOrigin';
 import { restoreCase } from './restoreCase';
 
 const FALLBACK_NAME = 'Unnamed drink';
-/** "#12", "12." or "No. 12". A bare number may be part of the name: "19 Crimes". */
+/** A marked bin number: "#12", "12." or "No. 12". A bare number may start a name: "19 Crimes". */
 const BIN_NUMBER = /^(?:(?:#|no\. ?)\d{1,5}[.):]?|\d{1,5}[.):])\s/i;
 /** Non-vintage and dietary marks, and appellation classes. */
 const MARK =
@@ -77,9 +77,9 @@ export function cleanName(text: string, category: Category, grapeName = ''): str
   const nameWords = readWords(grapeName, category);
   for (const phrase of splitPhrases(text, category)) {
     const words = readWords(phrase, category);
-    if (name && (addsNothing(words, nameWords) || isRedundant(words, nameWords, category)))
-      continue;
-    // Only two names need a comma between them: "Aberlour 12 Year Old", but "Albe, Vajra".
+    const isOptional = addsNothing(words, nameWords) || isRedundant(words, nameWords, category);
+    if (name && isOptional) continue;
+    // A comma precedes only a phrase with a name: "Old Quay 12 Year Old", but "The Veil, Kestrel".
     const separator = words.some(isProper) ? ', ' : ' ';
     const shortPhrase = category === 'wine' && words.at(-1)?.term ? removeOrigin(phrase) : phrase;
     name = name ? `${name}${separator}${shortPhrase}` : shortPhrase;

@@ -20,7 +20,10 @@ function isMisspelling(first: Word, second: Word): boolean {
   return !(first.term && second.term) && areTokensSimilar(first.foldedToken, second.foldedToken);
 }
 
-/** Adds the words of "Via Cordis" and "Viacordis" to `sharedWords`. */
+/**
+ * Adds to `sharedWords` each pair in `splitWords` that is one of `joinedWords`: "Fog Bell",
+ * "Fogbell".
+ */
 function alignJoinedWords(
   splitWords: readonly Word[],
   joinedWords: readonly Word[],
@@ -46,8 +49,8 @@ function isDamagedForm(read: Word, word: Word, precedesSharedWord: boolean): boo
 }
 
 /**
- * Adds to `sharedWords` the unmatched words of a name, if the line has a damaged form of each. The
- * words that did match make that safe, where the likeness alone would not be.
+ * Adds to `sharedWords` the unmatched words of a name, if the line has an abbreviated or misread
+ * form of each. At least half of the name must match already, since a loose likeness alone is weak.
  */
 export function alignDamagedWords(
   nameWords: readonly Word[],

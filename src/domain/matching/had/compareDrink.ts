@@ -29,15 +29,16 @@ export interface Comparison {
 
 /**
  * Returns how many words at the start of a name are a producer that the line leaves out: 2 for
- * "Russian River Blind Pig" and the line "Blind Pig".
+ * "Stone Hill Morning Song" and the line "Morning Song".
  */
 function countOmittedProducerWords(nameWords: Word[], sharedWords: ReadonlySet<Word>): number {
   const count = nameWords.findIndex((word) => isSignificant(word) && sharedWords.has(word));
-  const omittedWords = nameWords.slice(0, Math.max(count, 0)).filter(isSignificant);
-  const minWordCount =
-    omittedWords[0]?.isBrand && !nameWords[count]?.isBrand ? 1 : MIN_STANDALONE_WORD_COUNT;
+  if (count <= 0) return 0;
+  const omittedWords = nameWords.slice(0, count).filter(isSignificant);
+  const omitsWholeBrand = omittedWords[0]?.isBrand && !nameWords[count]?.isBrand;
+  const minWordCount = omitsWholeBrand ? 1 : MIN_STANDALONE_WORD_COUNT;
   const ownWords = nameWords.slice(count).filter(isProper);
-  return count > 0 && omittedWords.every(isProper) && ownWords.length >= minWordCount ? count : 0;
+  return omittedWords.every(isProper) && ownWords.length >= minWordCount ? count : 0;
 }
 
 /** Counts the runs of shared name words in `phrases`. */
@@ -51,6 +52,17 @@ function countSharedNames(phrases: Word[][], sharedWords: ReadonlySet<Word>): nu
   ).length;
 }
 
+/** True if the two sides share two separate names, which are a producer's and a vineyard's. */
+function sharesVineyard(
+  drinkPhrases: Word[][],
+  lineWords: LineWords,
+  sharedWords: ReadonlySet<Word>,
+): boolean {
+  const linePhrases = lineWords.phrases.map(({ words }) => words);
+  return [drinkPhrases, linePhrases].some((phrases) => countSharedNames(phrases, sharedWords) > 1);
+}
+
+/** Returns the significant `words` that are not in the `features` or the other fields of `drink`. */
 function findExtraWords(words: Word[], drink: Drink, features: readonly Feature[]): Word[] {
   const unexplainedWords = words.filter(
     (word) => isSignificant(word) && !(word.term && features.includes(word.term)),
@@ -61,7 +73,10 @@ function findExtraWords(words: Word[], drink: Drink, features: readonly Feature[
   return unexplainedWords.filter((word) => !explainedWords.has(word));
 }
 
-/** Omits what Capture fills in from a brand: menus call Macallan both Speyside and Highland. */
+/**
+ * Returns the features of `drink`, except those that only its brand implies, since menus disagree
+ * on them: Macallan is listed under both Speyside and Highland.
+ */
 function getIdentifyingFeatures(drink: Drink, nameWords: Word[]): readonly Feature[] {
   const features = getDrinkFeatures(drink);
   if (getWordTerms(nameWords).length > 0) return features;
@@ -84,12 +99,10 @@ export function compareDrink(lineWords: LineWords, drink: Drink): Comparison {
   const optionalWords = findOptionalWords(nameWords, sharedWords, drink.category);
   const isDifferent = (word: Word): boolean =>
     !sharedWords.has(word) && !optionalWords.some(({ token }) => token === word.token);
-  // A second name is a vineyard's, and it has one rank: "Volnay 1er Cru Champans, Lafarge".
+  // A vineyard has only one rank, so the rank is optional: "Volnay 1er Cru Mitans, Aubert".
   const isVineyardRank = ({ token }: Word): boolean =>
     CRU_TOKENS.includes(token) &&
-    [[producerWords, nameWords], lineWords.phrases.map((phrase) => phrase.words)].some(
-      (phrases) => countSharedNames(phrases, sharedWords) > 1,
-    );
+    sharesVineyard([producerWords, nameWords], lineWords, sharedWords);
   const features = [
     ...getIdentifyingFeatures(drink, nameWords),
     ...expandTerms(getWordTerms(optionalWords)),

@@ -1,6 +1,6 @@
 import { areTokensSimilar } from '../compareTokens';
 import type { Phrase } from '../lineWords';
-import { isInitial, isProper, isSignificant, isTown, MAX_CODE_LENGTH, type Word } from '../words';
+import { isCodeOrTown, isInitial, isProper, isSignificant, type Word } from '../words';
 import { isSpelledBy } from './alignWords';
 import type { Comparison } from './compareDrink';
 import { isAnnotation } from './isAnnotation';
@@ -15,32 +15,47 @@ const REMARK_WORD_WEIGHT = 0.25;
 const MAX_REMARK_WEIGHT = 0.35;
 /** What OCR makes of an ornament or small print: two letters, or a digit among letters. */
 const NOISE = /^(?![ivx]+$)[a-z]{2}$|^(?=.*\d)(?:\d*[a-z]){3}/;
+const NOISE_WEIGHT = 0.35;
+
+/** True if the drink has a name and a grape, and `phrase` has all of its words. */
+function spellsWholeWine({ words }: Phrase, { nameWords, producerWords }: Comparison): boolean {
+  const hasNameAndGrape =
+    nameWords.some(isProper) && nameWords.some(({ term }) => term?.kind === 'grape');
+  return hasNameAndGrape && isSpelledBy([...producerWords, ...nameWords], words);
+}
+
+/**
+ * True if the `words` of a line's first phrase name another drink. They do not if they have the
+ * drink's name or an appellation, or are a label before the whole wine: "Staff Pick, Kestrel Merlot".
+ */
+function opensWithOtherName(words: Word[], comparison: Comparison): boolean {
+  const { lineWords, sharedWords } = comparison;
+  const hasNameOrRegion = words.some((word) =>
+    isProper(word) ? sharedWords.has(word) : word.term?.kind === 'region',
+  );
+  if (hasNameOrRegion) return false;
+  return !lineWords.phrases.slice(1).some((phrase) => spellsWholeWine(phrase, comparison));
+}
+
+/** Returns those of a phrase's `words` that directly follow or interrupt the drink's name. */
+function findAdjacentWords(words: Word[], comparison: Comparison): Word[] {
+  const { nameWords, producerWords, sharedWords } = comparison;
+  const firstToken = [...producerWords, ...nameWords].find(isSignificant)?.foldedToken ?? '';
+  const isShared = (word?: Word): word is Word => word !== undefined && sharedWords.has(word);
+  // Text before the drink's first word is the menu's own label: "Light and fresh Kestrel Merlot".
+  const isInsideName = (word?: Word): boolean =>
+    isShared(word) && !areTokensSimilar(word.foldedToken, firstToken);
+  return words.filter((_, index) => isShared(words[index - 1]) || isInsideName(words[index + 1]));
+}
 
 /** Returns the words of the line that would make it another drink if they were extra. */
 function findNamingWords(comparison: Comparison): Word[] {
-  const { lineWords, nameWords, producerWords, sharedWords, hasQuotedName } = comparison;
-  const firstToken = [...producerWords, ...nameWords].find(isSignificant)?.foldedToken ?? '';
-  const isShared = (word?: Word): word is Word => word !== undefined && sharedWords.has(word);
-  // Text before the producer is a label of the menu's own: "Light and fresh Cloudy Bay".
-  const isInsideName = (word?: Word): boolean =>
-    isShared(word) && !areTokensSimilar(word.foldedToken, firstToken);
-  const isWholeWine = ({ words }: Phrase): boolean =>
-    nameWords.some(isProper) &&
-    nameWords.some(({ term }) => term?.kind === 'grape') &&
-    isSpelledBy([...producerWords, ...nameWords], words);
-
-  return lineWords.phrases.flatMap((phrase, phraseIndex) => {
+  return comparison.lineWords.phrases.flatMap((phrase, phraseIndex) => {
     const words = phrase.words.filter(isSignificant);
     if (phrase.isQuoted) return words;
-    if (hasQuotedName) return [];
-    const isExplained = words.some((word) =>
-      isProper(word) ? sharedWords.has(word) : word.term?.kind === 'region',
-    );
-    // A line opens with its name or its appellation, or with a label before a whole wine.
-    if (phraseIndex === 0 && !isExplained && !lineWords.phrases.slice(1).some(isWholeWine)) {
-      return words;
-    }
-    return words.filter((_, index) => isShared(words[index - 1]) || isInsideName(words[index + 1]));
+    if (comparison.hasQuotedName) return [];
+    if (phraseIndex === 0 && opensWithOtherName(words, comparison)) return words;
+    return findAdjacentWords(words, comparison);
   });
 }
 
@@ -52,12 +67,12 @@ function computeExtraWeight(comparison: Comparison): number {
   for (const word of comparison.extraWords) {
     if (isAnnotation(word, comparison)) continue;
     if (namingWords.includes(word)) {
-      nameWeight += NOISE.test(word.token) ? MAX_REMARK_WEIGHT : 1;
-    } else if (!word.term && !isTown(word, words) && word.token.length > MAX_CODE_LENGTH) {
+      nameWeight += NOISE.test(word.token) ? NOISE_WEIGHT : 1;
+    } else if (!word.term && !isCodeOrTown(word, words)) {
       remarkWeight += REMARK_WORD_WEIGHT;
     }
   }
-  // After a brand alone, several unknown words name one of its drinks: "Pol Roger, Winston Churchill".
+  // If only a brand is shared, a long remark probably names another of its drinks, so it has no cap.
   const isBrandAlone = words.every((word) => word.isBrand === comparison.sharedWords.has(word));
   return nameWeight + (isBrandAlone ? remarkWeight : Math.min(remarkWeight, MAX_REMARK_WEIGHT));
 }
@@ -80,7 +95,7 @@ export function computeSimilarity(comparison: Comparison): number {
   const countedWords = [...nameWords, ...producerWords].filter(isCounted);
   const distinctWords = [...new Map(countedWords.map((word) => [word.token, word])).values()];
   const sharedWeight = sumWeights(distinctWords, SHARED_MINOR_WORD_WEIGHT);
-  // "Cabernet Sauvignon" is left out as easily as "Merlot".
+  // A missing term counts once, however many words it has: "Cabernet Sauvignon".
   const omissions = missingWords.filter(
     ({ term }, index) => !term || term !== missingWords[index - 1]?.term,
   );

@@ -16,12 +16,12 @@ test.each([
   ['Ch. Leoville Barton 2015', buildWine('Château Léoville-Barton 2009')],
   ['Torbreck Syrah', buildWine('Shiraz', 'Torbreck')],
   ['Pinot Grigio', buildWine('Pinot Gris')],
-  ['Alamos Malbec, rich and plummy', buildWine('Alamos Malbec')],
+  ['Kestrel Malbec, rich and plummy', buildWine('Kestrel Malbec')],
   ['Muga “Prado Enea” Gran Reserva', buildWine('Prado Enea', 'Bodegas Muga')],
   ['Guinness (4.2) 20 oz', buildBeer('Guiness')],
   ['Bells Two Hearted, American IPA, 7% ABV', buildBeer('Two Hearted', "Bell's Brewery")],
   ['Brew Dog Punk India Pale Ale', buildBeer('Punk IPA', 'BrewDog')],
-  ['Hazy Little Thing', buildBeer('Sierra Nevada Hazy Little Thing')],
+  ['Foggy Morning Song', buildBeer('Sierra Nevada Foggy Morning Song')],
   ['Allagash White, Portland, Maine', buildBeer('Allagash White')],
   ['1664', buildBeer('1664', 'Kronenbourg')],
   ['Glenfiddich 12yr, Speyside', buildSpirit('Glenfiddich 12 Year Old')],
@@ -85,14 +85,14 @@ test.each([
   ['Mosel Riesling', buildWine('Riesling')],
   ['Old Vine Zinfandel, Cline', buildWine('Old Vine Zinfandel', 'Bogle')],
   ['Vacheron Sancerre Rouge', buildWine('Vacheron Sancerre')],
-  ['Billecart-Salmon Brut Rosé', buildWine('Billecart-Salmon Brut')],
+  ['Aubert-Duret Brut Rosé', buildWine('Aubert-Duret Brut')],
   ['William Fèvre Chablis 1er Cru', buildWine('Chablis', 'William Fèvre')],
-  ['Grapefruit Sculpin, Ballast Point', buildBeer('Sculpin', 'Ballast Point')],
-  ['Black Sheep Pale Ale', buildBeer('Black Sheep Ale')],
+  ['Quince Sculpin, Ballast Point', buildBeer('Sculpin', 'Ballast Point')],
+  ['Black Heron Pale Ale', buildBeer('Black Heron Ale')],
   ['Stone Double IPA', buildBeer('Stone IPA')],
-  ['Celebration, Sierra Nevada (Pale Ale)', buildBeer('Sierra Nevada Pale Ale')],
+  ['Jubilee, Fog Bell (Pale Ale)', buildBeer('Fog Bell Pale Ale')],
   ['Corona Light', buildBeer('Corona Extra')],
-  ['Kronenbourg 1664 Blanc', buildBeer('Kronenbourg 1664')],
+  ['Harbor 1702 Blanc', buildBeer('Harbor 1702')],
   ['Harbor 7th Anniversary IPA', buildBeer('Harbor 5th Anniversary IPA')],
   ['Martell V.S.O.P.', buildSpirit('Martell V.S.')],
   ['Stone Hill Red Blend', buildWine('Stone Hill Chardonnay')],
@@ -139,8 +139,8 @@ test('a qualifier on the next line tells two wines apart', () => {
 });
 
 test('a heading supplies the grape that the line leaves out', () => {
-  const lines = ['Jordan', 'Kistler'].map((text) => ({ text, detail: 'Chardonnay' }));
-  const journal = [buildWine('Jordan Cabernet'), buildWine('Kistler Chardonnay')];
+  const lines = ['Foxglove', 'Kestrel'].map((text) => ({ text, detail: 'Chardonnay' }));
+  const journal = [buildWine('Foxglove Cabernet'), buildWine('Kestrel Chardonnay')];
 
   expect(matchMenu(lines, journal).map(({ bucket }) => bucket)).toEqual(['new', 'had']);
 });

@@ -9,6 +9,8 @@ import { computeSimilarity } from './computeSimilarity';
 import { hasConflict } from './hasConflict';
 
 const MIN_SIMILARITY = 0.85;
+/** The journal may spell the first words of a name as one: "Brew Dog" as "BrewDog". */
+const JOINED_WORD_COUNT = 2;
 
 /** Returns the line's tokens, with the other ways in which the journal may spell them. */
 function getSearchTokens({ words, contextWords }: LineWords): string[] {
@@ -16,7 +18,7 @@ function getSearchTokens({ words, contextWords }: LineWords): string[] {
   const properTokens = words.filter(isProper).map(({ token }) => token);
   const variants =
     properTokens.length > 0
-      ? [properTokens.slice(0, 2).join('')]
+      ? [properTokens.slice(0, JOINED_WORD_COUNT).join('')]
       : getWordTerms(words).flatMap(({ spellings }) => spellings.flatMap(tokenizeName));
   return [...new Set([...tokens, ...variants])];
 }

@@ -3,7 +3,10 @@ import type { Category } from '../../drink';
 import { readWords, type Word } from '../words';
 import { isSpelledBy } from './alignWords';
 
-/** Returns the words that a line and `nameWords` may differ by, as one flagship: "Extra" for Corona. */
+/**
+ * Returns the words that either side may omit if `nameWords` name one of `FLAGSHIPS`: "Extra" for
+ * Corona.
+ */
 export function findOptionalWords(
   nameWords: Word[],
   sharedWords: ReadonlySet<Word>,
@@ -14,7 +17,7 @@ export function findOptionalWords(
   const words = readWords(`${key}, ${FLAGSHIPS.get(key)}`, category);
   const ownWords = nameWords.filter(({ term }) => !term);
   if (!isSpelledBy(ownWords, words)) return [];
-  // "Guinness Blonde" shares the brand's words, but not its style.
+  // The flagship's style is not optional for a name with another style: "Guinness Blonde".
   const styleWords = nameWords.filter(({ term }) => term?.kind === 'style');
   const hasSameStyle = isSpelledBy(styleWords, words);
   return words.filter(({ term }) => hasSameStyle || !term);

@@ -2,13 +2,12 @@ import { getAspect, isWineColor, type Term } from '../../dictionary/term';
 import { expandTerms, isDictionaryFeature } from '../../taste/features';
 import {
   getWordTerms,
+  isCodeOrTown,
   isInitial,
   isNumber,
   isProper,
   isQualifier,
   isSignificant,
-  isTown,
-  MAX_CODE_LENGTH,
   type Word,
 } from '../words';
 import { alignWords } from './alignWords';
@@ -17,43 +16,45 @@ import type { Comparison } from './compareDrink';
 const LOWERCASE_WORD = /(?:^|\s)\p{Ll}{4}/u;
 const STYLE_QUALIFIERS = ['double', 'imperial', 'session', 'triple'];
 
-/** Glenfiddich 12 is not Glenfiddich 18, nor plain Glenfiddich. A 0.0 is another drink too. */
-function hasNumberConflict({
-  lineWords,
-  nameWords,
-  missingWords,
-  extraWords,
-}: Comparison): boolean {
+/** An age or number differs: Glenfiddich 12 is neither Glenfiddich 18 nor plain Glenfiddich. */
+function hasNumberConflict(comparison: Comparison): boolean {
+  const { lineWords, nameWords, missingWords, extraWords } = comparison;
   if (nameWords.some(isNumber)) return missingWords.some(isNumber);
+  // "0.0" is two tokens.
   const isAlcoholFree = extraWords.filter(({ token }) => token === '0').length > 1;
   return isAlcoholFree || (lineWords.category === 'spirit' && extraWords.some(isNumber));
 }
 
-/** Reserva is not Gran Reserva. The "Extra" of an added "Extra Brut" only describes the drink. */
-function hasQualifierConflict(comparison: Comparison): boolean {
-  const { lineWords, nameWords, sharedWords, missingWords, extraWords, hasQuotedName } = comparison;
-  if (missingWords.some(isQualifier)) return true;
-  const addedTerms = getWordTerms(extraWords.filter((word) => !isQualifier(word)));
-  return extraWords.filter(isQualifier).some((qualifier) => {
-    const { term } = qualifier;
-    const earlierWords = lineWords.words.slice(0, lineWords.words.indexOf(qualifier));
-    // A cuvée has one classification. A color after its name, unlike one before, marks a variant.
-    if (hasQuotedName && !nameWords.some(isQualifier)) {
-      return (
-        term &&
-        isWineColor(term) &&
-        earlierWords.some((word) => isProper(word) && sharedWords.has(word))
-      );
-    }
-    // Tap lists print a style with its family first: "IPA - Imperial".
-    const continuesStyle =
-      STYLE_QUALIFIERS.includes(qualifier.token) &&
-      earlierWords.some((word) => word.term?.category === 'beer' && extraWords.includes(word));
-    return !continuesStyle && !(term && addedTerms.includes(term));
-  });
+/** True if the extra `qualifier` names a variant of the drink, and does not only describe it. */
+function namesVariant(qualifier: Word, comparison: Comparison): boolean {
+  const { lineWords, nameWords, sharedWords, extraWords, hasQuotedName } = comparison;
+  const { term, token } = qualifier;
+  const earlierWords = lineWords.words.slice(0, lineWords.words.indexOf(qualifier));
+  // A quoted cuvée has one classification, so only a color after its name marks a variant.
+  if (hasQuotedName && !nameWords.some(isQualifier)) {
+    const followsName = earlierWords.some((word) => isProper(word) && sharedWords.has(word));
+    return followsName && term !== undefined && isWineColor(term);
+  }
+  // Tap lists print a style with its family first: "IPA - Imperial".
+  const continuesStyle =
+    STYLE_QUALIFIERS.includes(token) &&
+    earlierWords.some((word) => word.term?.category === 'beer' && extraWords.includes(word));
+  // A qualifier inside a term that the line adds is part of that description: "Extra Brut".
+  const isInAddedTerm =
+    term !== undefined && extraWords.some((word) => word.term === term && !isQualifier(word));
+  return !continuesStyle && !isInAddedTerm;
 }
 
-/** The name's qualifier is on the next line, beside another: "Muga", then "Gran Reserva". */
+/** Only one side has a qualifier: Reserva is not Gran Reserva. */
+function hasQualifierConflict(comparison: Comparison): boolean {
+  const { missingWords, extraWords } = comparison;
+  if (missingWords.some(isQualifier)) return true;
+  return extraWords.filter(isQualifier).some((qualifier) => namesVariant(qualifier, comparison));
+}
+
+/**
+ * A continuation adds a qualifier to the name's own: "Gran Reserva" under "Muga", for Muga Reserva.
+ */
 function hasContinuedQualifier({ lineWords, sharedWords }: Comparison): boolean {
   return lineWords.continuationPhrases.some(({ words }) => {
     const isShared = words.filter(isQualifier).map((word) => sharedWords.has(word));
@@ -68,15 +69,17 @@ function hasReplacedName({ lineWords, missingWords, extraWords }: Comparison): b
   if (extraNames.length === 0) return false;
   if (missingWords.some(isName)) return true;
   const lineFeatures = expandTerms(lineWords.terms);
-  return (
-    getWordTerms(missingWords).some((term) => !term.isGeneric && !lineFeatures.includes(term)) &&
-    extraNames.some((word) => word.token.length > MAX_CODE_LENGTH && !isTown(word, lineWords.words))
+  const lacksTerm = getWordTerms(missingWords).some(
+    (term) => !term.isGeneric && !lineFeatures.includes(term),
   );
+  return lacksTerm && extraNames.some((word) => !isCodeOrTown(word, lineWords.words));
 }
 
-/** Grapes and styles both say what a drink is, so one can replace the other: Red Blend for Merlot. */
-function getSlot(term: Term): string {
-  return term.kind === 'region' || term.isGeneric || isWineColor(term) ? getAspect(term) : 'type';
+/** Terms of one group can replace each other. Grapes and styles are one: Red Blend for Merlot. */
+function getTermGroup(term: Term): string {
+  return term.kind === 'region' || term.isGeneric || isWineColor(term)
+    ? getAspect(term)
+    : 'grape or style';
 }
 
 /** The line has another grape, style or region in place of one in the name: Volnay for Pommard. */
@@ -86,10 +89,12 @@ function hasReplacedTerm({
   features,
 }: Comparison): boolean {
   const alignedWords = alignWords(nameWords, words);
-  const absentSlots = getWordTerms(nameWords.filter((word) => !alignedWords.has(word)))
+  const absentGroups = getWordTerms(nameWords.filter((word) => !alignedWords.has(word)))
     .filter((term) => !expandTerms(terms).includes(term))
-    .map(getSlot);
-  return terms.some((term) => !features.includes(term) && absentSlots.includes(getSlot(term)));
+    .map(getTermGroup);
+  return terms.some(
+    (term) => !features.includes(term) && absentGroups.includes(getTermGroup(term)),
+  );
 }
 
 /** Both sides state or imply an aspect, and share nothing of it: Sancerre Rouge and Sancerre. */
@@ -114,7 +119,9 @@ function hasProducerConflict(comparison: Comparison): boolean {
   return openingWords.some(isProper) && !LOWERCASE_WORD.test(continuation);
 }
 
-/** A drink logged only as "Pinot Noir" is not every Pinot Noir that a menu says more about. */
+/**
+ * The name has only dictionary words and the line adds to them: Meiomi Pinot Noir for Pinot Noir.
+ */
 function isTooGeneric({ nameWords, producerWords, sharedWords, extraWords }: Comparison): boolean {
   if (nameWords.some((word) => isProper(word) || isNumber(word))) return false;
   const hasProducer = producerWords.some((word) => isSignificant(word) && sharedWords.has(word));

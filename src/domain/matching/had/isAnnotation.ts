@@ -1,4 +1,4 @@
-import { getAspect, getLineage, type Term } from '../../dictionary/term';
+import { appliesToCategory, getAspect, getLineage, type Term } from '../../dictionary/term';
 import { isDictionaryFeature } from '../../taste/features';
 import { CITIES, OPTIONAL_WORDS, STATE_CODES } from '../vocabulary';
 import { getWordTerms, isInitial, isNumber, isTown, type Word } from '../words';
@@ -23,7 +23,7 @@ function addsAspect(
   { lineWords: { words }, features, nameWords, sharedWords }: Comparison,
 ): boolean {
   const otherTokens = words.filter((word) => word.term !== term).map(({ token }) => token);
-  // "Cream" turns a logged "Ale" into another style.
+  // A term that includes a word of the name changes that name: "Cream Ale" for a logged "Ale".
   const altersName =
     nameWords.some((word) => word.term) &&
     words.some(
@@ -33,7 +33,7 @@ function addsAspect(
   return !altersName && !knownAspects.includes(getAspect(term));
 }
 
-function fitsDrink(term: Term, comparison: Comparison): boolean {
+function isCompatibleTerm(term: Term, comparison: Comparison): boolean {
   return (
     comparison.features.includes(term) ||
     addsAspect(term, comparison) ||
@@ -46,8 +46,7 @@ function isMisreadTerm(word: Word, comparison: Comparison): boolean {
   return (
     missingWords.length === 0 &&
     findMisreadTerms(word.token).some(
-      (term) =>
-        (term.category ?? lineWords.category) === lineWords.category && fitsDrink(term, comparison),
+      (term) => appliesToCategory(term, lineWords.category) && isCompatibleTerm(term, comparison),
     )
   );
 }
@@ -57,7 +56,10 @@ function followsStyle(word: Word, words: Word[]): boolean {
   return previous?.term?.kind === 'style';
 }
 
-/** A number that ends a beer's name may be a strength class instead: Rochefort 8. */
+/**
+ * True for a number that starts or ends the line. One directly after the name of a beer or spirit
+ * is excluded, since it may be a strength class or an age: Rochefort 8.
+ */
 function isBinOrPrice(
   word: Word,
   { lineWords: { words, category }, nameWords }: Comparison,
@@ -68,14 +70,17 @@ function isBinOrPrice(
   return word === words.at(-1) && (category === 'wine' || nameWords.some(isNumber));
 }
 
-/** After a wine, the word before a country is as often a vineyard as a town. */
+/**
+ * True for a state code, a city, or a town after a beer's style. After a wine, an unknown word
+ * before a country is excluded, since it is as often a vineyard.
+ */
 function isOrigin(word: Word, { lineWords: { words, category } }: Comparison): boolean {
   if (STATE_CODES.has(word.token)) return word === words.at(-1);
   if (CITIES.has(word.token)) return word !== words[0];
   return category === 'beer' && followsStyle(word, words) && isTown(word, words);
 }
 
-/** True for the brand of a drink that was logged without one: "Ballast Point" for "Sculpin". */
+/** True for a word of a known brand, if the drink was logged without a producer or a brand. */
 function isOmittedBrand(word: Word, { nameWords, producerWords }: Comparison): boolean {
   return (
     word.isBrand === true && producerWords.length === 0 && !nameWords.some(({ isBrand }) => isBrand)
@@ -85,7 +90,7 @@ function isOmittedBrand(word: Word, { nameWords, producerWords }: Comparison): b
 /** True for an extra word that adds information about the drink, without naming another. */
 export function isAnnotation(word: Word, comparison: Comparison): boolean {
   if (OPTIONAL_WORDS.has(word.token)) return true;
-  if (word.term) return fitsDrink(word.term, comparison);
+  if (word.term) return isCompatibleTerm(word.term, comparison);
   if (isNumber(word)) return isBinOrPrice(word, comparison);
   return (
     isInitial(word) ||

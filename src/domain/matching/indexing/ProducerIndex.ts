@@ -55,7 +55,7 @@ export class ProducerIndex implements MomentIndex {
 function listProducerKeys(phrase: Phrase): string[] {
   const words = phrase.words.filter(({ token }) => isProducerToken(token));
   return words.flatMap((_, startIndex) => {
-    // "Ridge" in "Stone Ridge" is the end of another name.
+    // A word after a proper word starts no name: "Ridge" in "Stone Ridge".
     if (words[startIndex - 1]?.role === 'proper') return [];
     const run = words.slice(startIndex, startIndex + MAX_PRODUCER_WORD_COUNT);
     return run

@@ -1,8 +1,9 @@
 import { computeShare, sliceWindow, splitWhere } from '../arrays';
 import { haveSameTypography, isMuchLarger } from '../geometry/typography';
+import { hasPrice } from '../price';
 import type { OrderedRow } from '../rows/orderRows';
-import { getRowContext, isTitle, standsOut } from './openers';
-import { hasPrice, isNearerNext } from './rowPatterns';
+import { getRowContext, isHeadingByWording, isOpenerByLayout } from './openers';
+import { isNearerNext } from './rowPatterns';
 
 export type OpenerRole = 'heading' | 'name';
 
@@ -13,7 +14,7 @@ interface Section {
 }
 
 const SECTION_WINDOW_RADIUS = 16;
-/** The share of look-alike openers with several drinks under them that makes them all headings. */
+/** The share of similar openers with several drinks under them that makes them all headings. */
 const MIN_HEADING_SHARE = 0.34;
 /** A drink has at most this many rows of one type size under its name: a producer and a region. */
 const MAX_DETAIL_ROW_COUNT = 2;
@@ -22,13 +23,13 @@ const MAX_DETAIL_ROW_COUNT = 2;
 function countDrinks({ followers }: Section): number {
   const pricedCount = followers.filter(hasPrice).length;
   const names = followers.filter((row) => !row.isProse);
-  const datedCount = names.filter((row) => row.isDated).length;
+  const figureCount = names.filter((row) => row.hasVintageOrStrength).length;
   // OCR may have missed all but one of the prices.
-  if (pricedCount > 0) return Math.max(pricedCount, datedCount - MAX_DETAIL_ROW_COUNT);
-  const lookAlikes = names.filter((row) => names[0] && haveSameTypography(row, names[0]));
-  const ownNameCount = lookAlikes.filter((row) => !row.isGeneric).length;
-  if (datedCount > 0 && ownNameCount <= MAX_DETAIL_ROW_COUNT + datedCount) return datedCount;
-  return lookAlikes.length > MAX_DETAIL_ROW_COUNT ? lookAlikes.length : ownNameCount;
+  if (pricedCount > 0) return Math.max(pricedCount, figureCount - MAX_DETAIL_ROW_COUNT);
+  const similarNames = names.filter((row) => names[0] && haveSameTypography(row, names[0]));
+  const ownNameCount = similarNames.filter((row) => !row.isGeneric).length;
+  if (figureCount > 0 && ownNameCount <= MAX_DETAIL_ROW_COUNT + figureCount) return figureCount;
+  return similarNames.length > MAX_DETAIL_ROW_COUNT ? similarNames.length : ownNameCount;
 }
 
 function hasSeveralDrinks(section: Section): boolean {
@@ -51,14 +52,18 @@ function headsNextOpener(opener: OrderedRow, index: number, sections: Section[])
   return findPeers(opener, index, sections).length <= findPeers(next, index, sections).length;
 }
 
+/** True if only unpriced prose separates the opener from a much smaller `nextOpener`. */
+function hasIntroduction({ opener, followers }: Section, nextOpener?: OrderedRow): boolean {
+  if (!nextOpener || !isMuchLarger(opener, nextOpener)) return false;
+  return followers.every((row) => row.isProse && !hasPrice(row));
+}
+
 function isHeading(section: Section, index: number, sections: Section[]): boolean {
   const { opener, followers } = section;
   const [firstFollower] = followers;
-  if (opener.isDated) return false;
+  if (opener.hasVintageOrStrength) return false;
   if (!firstFollower) return opener.isGeneric || headsNextOpener(opener, index, sections);
-  const next = sections[index + 1]?.opener;
-  const isIntroduced = followers.every((row) => row.isProse && !hasPrice(row));
-  if (isIntroduced && next && isMuchLarger(opener, next)) return true;
+  if (hasIntroduction(section, sections[index + 1]?.opener)) return true;
   if (firstFollower.hasMarker || opener.isOffTopic) return true;
   if (opener.isGeneric && followers.filter(hasPrice).length > 1) return true;
   const peers = findPeers(opener, index, sections).filter((peer) => peer.followers.length > 0);
@@ -72,8 +77,8 @@ function isHeading(section: Section, index: number, sections: Section[]): boolea
  */
 export function assignRoles(rows: OrderedRow[]): (OpenerRole | undefined)[] {
   const contexts = rows.map(getRowContext);
-  const titles = contexts.filter(isTitle).map(({ row }) => row);
-  const openers = new Set([...titles, ...contexts.filter(standsOut).map(({ row }) => row)]);
+  const titles = contexts.filter(isHeadingByWording).map(({ row }) => row);
+  const openers = new Set([...titles, ...contexts.filter(isOpenerByLayout).map(({ row }) => row)]);
   const sections = splitWhere(rows, (_previous, row) => openers.has(row)).flatMap(
     ([opener, ...followers]) => (opener && openers.has(opener) ? [{ opener, followers }] : []),
   );

@@ -1,13 +1,13 @@
 import { holdsForMost } from '../arrays';
 import { overlapsHorizontally } from '../geometry/box';
 import { haveSameTypography, isLarger, isMoreProminent } from '../geometry/typography';
+import { hasPrice } from '../price';
 import type { OrderedRow } from '../rows/orderRows';
 import { endsInConnective } from '../wording/analyzeWording';
 import { startsInLowercase } from '../wording/prose';
 import type { OpenerRole } from './assignRoles';
 import { getLastRow, MAX_BLOCK_ROW_COUNT, type Block } from './block';
 import {
-  hasPrice,
   isNearerPrevious,
   isWiderPitch,
   namesWine,
@@ -54,18 +54,19 @@ function isInMarkedEntry({ block, nearbyRows }: Candidate): boolean {
   return holdsForMost(successors, (other) => !other.hasMarker);
 }
 
-/** True if the row states a vintage or a strength the way the block already does. */
-function repeatsDate({ row, block }: Candidate): boolean {
-  // Close under a price, a second vintage is more often a note than a drink that lost its price.
-  const startsDrink = hasPrice(block) && isNearerPrevious(row) ? row.hasStrength : row.isDated;
+/** True if the row has a vintage or strength, and so does a row of the block in the same type. */
+function repeatsVintageOrStrength({ row, block }: Candidate): boolean {
+  // Close under a price, a second vintage is more often a note than a drink with an unread price.
+  const startsDrink =
+    hasPrice(block) && isNearerPrevious(row) ? row.hasStrength : row.hasVintageOrStrength;
   return (
     startsDrink &&
     !row.isGeneric &&
-    block.rows.some((other) => other.isDated && haveSameTypography(other, row))
+    block.rows.some((other) => other.hasVintageOrStrength && haveSameTypography(other, row))
   );
 }
 
-/** A row that leads the rows below it may still be a wrapped name, or a line inside a long entry. */
+/** An opener continues an unpriced block as a wrapped name, or as a line inside a long entry. */
 function continuesAsOpener(candidate: Candidate): boolean {
   const { row, block } = candidate;
   const [firstRow, secondRow] = block.rows;
@@ -75,14 +76,16 @@ function continuesAsOpener(candidate: Candidate): boolean {
   return isNamed && isLarger(firstRow, row) && keepsLineSpacing(candidate);
 }
 
-/** A priced row continues a name that is still waiting for its price. */
+/**
+ * A priced row continues an unpriced name. After a price, only close detail continues the block.
+ */
 function continuesWithPrice(candidate: Candidate): boolean {
   const { row, block, nearbyRows } = candidate;
   const [firstRow] = block.rows;
   if (firstRow.isProse) return false;
   if (hasPrice(block)) return (row.isProse || row.isGeneric) && isTightlySpaced(candidate);
   if (block.role === 'name' || row.isProse || isInMarkedEntry(candidate)) return true;
-  if (row.hasStrength === firstRow.hasStrength && repeatsDate(candidate)) return false;
+  if (row.hasStrength === firstRow.hasStrength && repeatsVintageOrStrength(candidate)) return false;
   return (
     endsInConnective(getLastRow(block).text) ||
     isWiderPitch(firstRow.pitchAbove, row.pitchAbove) ||
@@ -90,31 +93,27 @@ function continuesWithPrice(candidate: Candidate): boolean {
   );
 }
 
-/** After a description comes its last few words, more small print, or the next name. */
+/** After prose, a row continues the block if it ends the sentence or is generic or small print. */
 function continuesAfterProse({ row, block }: Candidate): boolean {
   const [firstRow] = block.rows;
   if (startsInLowercase(row.text) || row.text.endsWith('.')) return true;
   return !firstRow.isProse && (row.isGeneric || isMoreProminent(firstRow, row));
 }
 
-/** After a price, an unpriced row is detail unless it looks like a name that lost its price. */
-function continuesAfterPrice(candidate: Candidate): boolean {
-  const { row, block, nearbyRows } = candidate;
+/** After a price, an unpriced row is detail unless it looks like a name whose price OCR missed. */
+function continuesAfterPrice({ row, block, nearbyRows }: Candidate): boolean {
   const [firstRow] = block.rows;
-  return (
-    row.isGeneric ||
-    block.rows.every((other) => other.isGeneric) ||
-    isMoreProminent(firstRow, row) ||
-    isNearerPrevious(row) ||
-    wrapsCells(row, firstRow) ||
-    (hasPrice(firstRow) && recursEveryFewRows(nearbyRows, hasPrice))
-  );
+  const isSecondName = !row.isGeneric && block.rows.some((other) => !other.isGeneric);
+  if (!isSecondName) return true;
+  const isSetAsDetail =
+    isMoreProminent(firstRow, row) || isNearerPrevious(row) || wrapsCells(row, firstRow);
+  return isSetAsDetail || (hasPrice(firstRow) && recursEveryFewRows(nearbyRows, hasPrice));
 }
 
 function continuesWithoutPrice(candidate: Candidate): boolean {
   const { row, block, nearbyRows } = candidate;
   if (row.isProse) return true;
-  if (repeatsDate(candidate)) return false;
+  if (repeatsVintageOrStrength(candidate)) return false;
   if (isTightlySpaced(candidate)) return true;
   if (getLastRow(block).isProse) return continuesAfterProse(candidate);
   if (isInMarkedEntry(candidate)) return true;

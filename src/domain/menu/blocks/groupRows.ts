@@ -1,17 +1,12 @@
 import { haveSameSize } from '../geometry/typography';
+import { hasPrice } from '../price';
 import type { OrderedRow } from '../rows/orderRows';
 import { assignRoles, type OpenerRole } from './assignRoles';
 import type { Block, LabelledRow } from './block';
 import { continuesBlock } from './continuesBlock';
 import { relabelOutliers } from './relabelOutliers';
 import { relabelParagraphs } from './relabelParagraphs';
-import {
-  findNearbyRows,
-  hasPrice,
-  isNearerNext,
-  isNearerPrevious,
-  recursEveryFewRows,
-} from './rowPatterns';
+import { findNearbyRows, isNearerNext, isNearerPrevious, recursEveryFewRows } from './rowPatterns';
 
 function isPlainRow(row: OrderedRow, index: number, rows: OrderedRow[]): boolean {
   const previous = rows[index - 1] ?? row;
@@ -20,15 +15,18 @@ function isPlainRow(row: OrderedRow, index: number, rows: OrderedRow[]): boolean
   return isEvenlySpaced && isSetAlike && !hasPrice(row) && !row.isProse;
 }
 
+/** True if every second row, from the first, is in capitals. */
+function alternatesCase(rows: OrderedRow[]): boolean {
+  return (
+    recursEveryFewRows(rows, (row) => row.isUppercase) &&
+    rows.every((row, index) => row.isUppercase === (index % 2 === 0))
+  );
+}
+
 /** True if no title, price, type size, spacing or recurring pattern sets any of `rows` apart. */
 function isPlainList(rows: OrderedRow[]): boolean {
-  if (rows[0]?.isSectionTitle) return false;
-  const alternatesCase =
-    recursEveryFewRows(rows, (row) => row.isUppercase) &&
-    rows.every((row, index) => row.isUppercase === (index % 2 === 0));
-  return (
-    rows.every(isPlainRow) && !alternatesCase && !recursEveryFewRows(rows, (row) => row.hasStrength)
-  );
+  if (rows[0]?.isSectionTitle || !rows.every(isPlainRow)) return false;
+  return !alternatesCase(rows) && !recursEveryFewRows(rows, (row) => row.hasStrength);
 }
 
 /** The space around a heading is wide in any layout, so it is no evidence of how rows group. */
@@ -63,7 +61,7 @@ function labelRows(rows: OrderedRow[]): LabelledRow[] {
     const startLabel = role === 'heading' ? 'heading' : 'start';
     const label = isContinuation ? 'continuation' : startLabel;
     appendRow(blocks, { ...row, role, label });
-    // The later passes compare the measured pitches.
+    // `rows[index]` restores the measured pitches, which the later passes compare.
     return { ...row, ...rows[index], role, label };
   });
 }
@@ -71,7 +69,9 @@ function labelRows(rows: OrderedRow[]): LabelledRow[] {
 /** Groups `rows` so that each drink's wrapped name, second line and description are one block. */
 export function groupRows(rows: OrderedRow[]): Block[] {
   if (isPlainList(rows)) return rows.map((row) => ({ rows: [row] }));
+  const labelledRows = labelRows(rows);
+  const correctedRows = relabelParagraphs(relabelOutliers(labelledRows));
   const blocks: Block[] = [];
-  for (const row of relabelParagraphs(relabelOutliers(labelRows(rows)))) appendRow(blocks, row);
+  for (const row of correctedRows) appendRow(blocks, row);
   return blocks;
 }

@@ -95,7 +95,7 @@ test('a color above a grape is a heading', () => {
     'ripe and round with soft tannins\t9',
     buildSpacedRow('White'),
     'Riesling',
-    'crisp and bright with notes of lime\t8',
+    'lean and zesty with notes of lime\t8',
   ]);
 
   expect(parseTexts(lines)).toEqual(['Merlot', 'Riesling']);

@@ -2,11 +2,12 @@
 import { computeMedian, holdsForMost, splitWhere } from '../arrays';
 import { areAligned } from '../geometry/box';
 import { haveSameTypography, isLarger, isMoreProminent } from '../geometry/typography';
+import { hasPrice } from '../price';
 import type { OrderedRow } from '../rows/orderRows';
 import { endsInConnective } from '../wording/analyzeWording';
 import {
   findNearbyRows,
-  hasPrice,
+  isBroadTerm,
   isNearerNext,
   isNearerPrevious,
   isWiderPitch,
@@ -40,34 +41,41 @@ function isUnpricedName(row: OrderedRow | undefined): boolean {
   return row !== undefined && !hasPrice(row) && !row.isProse && !row.isGeneric;
 }
 
-/** True for a title with one price for the drinks under it: "Cans $4", or a tasting flight. */
-function headsUnpricedDrinks({ row, next, afterNext, nearbyRows }: RowContext): boolean {
-  if (!next || !isUnpricedName(next)) return false;
-  if (row.isSectionTitle || (row.isGeneric && next.hasBrand && afterNext?.hasBrand))
-    return isUnpricedName(afterNext);
+/** True if several unpriced drinks in smaller type follow the row, as in a tasting flight. */
+function headsFlight({ row, nearbyRows }: RowContext, next: OrderedRow): boolean {
   const [followers = []] = splitWhere(
     nearbyRows.slice(nearbyRows.indexOf(next)),
     (_previous, other) => hasPrice(other) || !isLarger(row, other),
   );
-  const drinks = followers.filter(
-    (other) =>
-      isUnpricedName(other) &&
-      other.hasDrinkTerm &&
-      !endsInConnective(other.text) &&
-      haveSameTypography(other, next),
-  );
+  const drinks = followers
+    .filter(isUnpricedName)
+    .filter((other) => other.hasDrinkTerm && !endsInConnective(other.text))
+    .filter((other) => haveSameTypography(other, next));
   return drinks.length >= MIN_FLIGHT_SIZE;
 }
 
-/** True if the row's words make it a heading: "On Tap", "Cans $4", "Rioja" above priced names. */
-export function isTitle(context: RowContext): boolean {
+/** True for a title with one price for the drinks under it: "Cans $4", or a tasting flight. */
+function headsUnpricedDrinks(context: RowContext): boolean {
   const { row, next, afterNext } = context;
-  if (row.hasMarker || row.isProse || row.isDated || row.isField) return false;
+  if (!next || !isUnpricedName(next)) return false;
+  const headsBrands = row.isGeneric && next.hasBrand && afterNext?.hasBrand;
+  if (row.isSectionTitle || headsBrands) return isUnpricedName(afterNext);
+  return headsFlight(context, next);
+}
+
+/** True for a broad term above a specific one, which is the drink: "Red" above "Merlot". */
+function headsNarrowerTerm({ row, next }: RowContext): boolean {
+  return isBroadTerm(row) && next?.isGeneric === true && next.hasDrinkTerm;
+}
+
+/** True if the row's words make it a heading: "On Tap", "Cans $4", "Rioja" above priced names. */
+export function isHeadingByWording(context: RowContext): boolean {
+  const { row, next, afterNext } = context;
+  if (row.hasMarker || row.isProse || row.hasVintageOrStrength || row.isField) return false;
   if (hasPrice(row)) return headsUnpricedDrinks(context);
   if (row.isSectionTitle) return true;
   if (row.text.endsWith(':')) return hasPrice(next) || next?.isProse === true;
-  // "Red" above "Merlot": of two generic rows, the more specific one is the drink.
-  if (row.isGeneric && !row.hasDrinkTerm && next?.isGeneric && next.hasDrinkTerm) return true;
+  if (headsNarrowerTerm(context)) return true;
   return (row.isGeneric || row.isOffTopic) && hasPrice(next) && hasPrice(afterNext);
 }
 
@@ -78,22 +86,18 @@ function resemblesPricedRows({ previous, row, nearbyRows }: RowContext): boolean
   const isSpacedAlike = previous
     ? !isWiderPitch(row.pitchAbove, usualPitch)
     : row.hasTerm && !isWiderPitch(row.pitchBelow, usualPitch);
-  const isLookAlike = (other: OrderedRow): boolean =>
+  const isSimilar = (other: OrderedRow): boolean =>
     haveSameTypography(row, other) && areAligned(row, other) && (other.isGeneric || !row.isGeneric);
-  return isSpacedAlike && holdsForMost(pricedRows, isLookAlike);
+  return isSpacedAlike && holdsForMost(pricedRows, isSimilar);
 }
 
 /** True if the row's type ranks it above the next. Capitals need more evidence: "PBR" is a name. */
 function outranksNext({ row, next, nearbyRows }: RowContext): boolean {
   if (!next || (namesWine(row) && namesWine(next))) return false;
   if (isLarger(row, next)) return true;
-  return (
-    isMoreProminent(row, next) &&
-    (row.isGeneric ||
-      !isUnpricedName(next) ||
-      next.isDated ||
-      recursEveryFewRows(nearbyRows, (other) => other.isUppercase))
-  );
+  if (!isMoreProminent(row, next)) return false;
+  const areBothBareNames = !row.isGeneric && isUnpricedName(next) && !next.hasVintageOrStrength;
+  return !areBothBareNames || recursEveryFewRows(nearbyRows, (other) => other.isUppercase);
 }
 
 /** True if priced rows follow, and the space above the row is wider than theirs. */
@@ -107,10 +111,10 @@ function interruptsPricedList({ previous, row, next, afterNext }: RowContext): b
 }
 
 /** True if the row's type or spacing makes it an opener, whatever its words. */
-export function standsOut(context: RowContext): boolean {
+export function isOpenerByLayout(context: RowContext): boolean {
   const { previous, row, next } = context;
   if (!next || hasPrice(row) || row.hasMarker || row.isProse) return false;
-  if (row.isDated && next.isDated && !isLarger(row, next)) return false;
+  if (row.hasVintageOrStrength && next.hasVintageOrStrength && !isLarger(row, next)) return false;
   if (resemblesPricedRows(context)) return false;
 
   // The space under a heading is wide whatever follows, so there the rows below must decide.

@@ -55,7 +55,7 @@ test('a name under two lines of misread text gets an entry if small print follow
   expect(parseTexts(lines)).toContain('Low Tide');
 });
 
-test('a second wine under a priced one is a drink that lost its price', () => {
+test('a second wine under a priced one is a drink whose price OCR missed', () => {
   const lines = buildColumn([
     ...['Kestrel Morning Light Old Vine Syrah', 'Windy Cape Malbec', 'Two Gates Gamay'].flatMap(
       (name) => [buildSpacedRow(`${name}\t12`), buildSmallRow('ripe and round with soft tannins')],

@@ -2,20 +2,21 @@
 import { computeShare, holdsForMost, sliceWindow, splitWhere } from '../arrays';
 import { areAligned } from '../geometry/box';
 import { haveSameTypography, isMuchLarger } from '../geometry/typography';
+import { hasPrice } from '../price';
 import type { OrderedRow } from '../rows/orderRows';
 import { endsInConnective } from '../wording/analyzeWording';
 import type { Block } from './block';
-import { hasPrice, wrapsCells } from './rowPatterns';
+import { wrapsCells } from './rowPatterns';
 
 const PEER_WINDOW_RADIUS = 8;
 /** As a share of the longest name's width. A shorter line had room for more words. */
 const MIN_WRAPPED_WIDTH = 0.75;
 const MIN_PEER_COUNT = 3;
-const MIN_USUAL_OUTLINE_SHARE = 0.6;
-const MAX_UNUSUAL_SHARE = 0.4;
-/** A producer and a name. */
+const MIN_USUAL_STRUCTURE_SHARE = 0.6;
+const MAX_TWO_NAME_SHARE = 0.4;
+/** A name takes at most two rows: the producer's and the drink's. */
 const MAX_NAME_ROW_COUNT = 2;
-/** The end of a sentence, or its middle. */
+/** Text that starts in lowercase or ends in a period. */
 const SENTENCE_PART = /^\p{Ll}|\.$/u;
 
 function couldBeName(row: OrderedRow): boolean {
@@ -31,14 +32,19 @@ function isSetLikeNames(row: OrderedRow, blocks: Block[]): boolean {
   );
 }
 
-/** A row in the type of the names is a drink if it has a grape or style, or if they stand alone. */
+/** True for a single row without a price, vintage or strength. */
+function isBareName(block: Block): boolean {
+  return block.rows.length === 1 && !hasPrice(block) && !block.rows[0].hasVintageOrStrength;
+}
+
+/**
+ * A heading in the type of the names in `peers` is a drink if it has a grape or style, or if most
+ * of `peers` are bare names.
+ */
 function isMistakenHeading({ rows: [row] }: Block, peers: Block[]): boolean {
-  const hasType = row.hasGrape || (row.hasStyle && row.hasDrinkTerm);
-  const isBareList = holdsForMost(
-    peers,
-    (peer) => peer.rows.length === 1 && !hasPrice(peer) && !peer.rows[0].isDated,
-  );
-  return (hasType || isBareList) && couldBeName(row) && isSetLikeNames(row, peers);
+  if (!couldBeName(row) || !isSetLikeNames(row, peers)) return false;
+  const hasGrapeOrStyle = row.hasGrape || (row.hasStyle && row.hasDrinkTerm);
+  return hasGrapeOrStyle || holdsForMost(peers, isBareName);
 }
 
 function fillsColumn(row: OrderedRow, peers: Block[]): boolean {
@@ -55,22 +61,23 @@ function findNameRows({ rows }: Block): OrderedRow[] {
 function repeatsName(row: OrderedRow, block: Block, peers: Block[]): boolean {
   const [name, ...laterNames] = findNameRows(block);
   if (!name || !laterNames.includes(row)) return false;
-  return (
-    ((name.hasDrinkTerm && row.hasDrinkTerm) || (name.isDated && row.isDated)) &&
-    computeShare(peers, (peer) => findNameRows(peer).length > 1) < MAX_UNUSUAL_SHARE
-  );
+  const repeatsTerm = name.hasDrinkTerm && row.hasDrinkTerm;
+  const repeatsFigure = name.hasVintageOrStrength && row.hasVintageOrStrength;
+  if (!repeatsTerm && !repeatsFigure) return false;
+  return computeShare(peers, (peer) => findNameRows(peer).length > 1) < MAX_TWO_NAME_SHARE;
 }
 
 /** True if `rows` are a whole drink as `peers` print one: the same kinds of row in the same order. */
-function hasUsualOutline(rows: OrderedRow[], peers: Block[]): boolean {
-  const getOutline = (blockRows: OrderedRow[]): string =>
+function hasUsualStructure(rows: OrderedRow[], peers: Block[]): boolean {
+  const getStructure = (blockRows: OrderedRow[]): string =>
     blockRows.length === 1
       ? 'name'
       : blockRows.map((row) => [hasPrice(row), row.isGeneric, row.isProse]).join();
-  const outline = getOutline(rows);
+  const structure = getStructure(rows);
   return (
     peers.length >= MIN_PEER_COUNT &&
-    computeShare(peers, (peer) => getOutline(peer.rows) === outline) >= MIN_USUAL_OUTLINE_SHARE
+    computeShare(peers, (peer) => getStructure(peer.rows) === structure) >=
+      MIN_USUAL_STRUCTURE_SHARE
   );
 }
 
@@ -82,10 +89,12 @@ function startsAnotherDrink(block: Block, index: number, peers: Block[]): boolea
   if (isNameComplete && next && isMuchLarger(row, next)) return true;
   if (!isSetLikeNames(row, peers) || wrapsCells(row, previous)) return false;
   if (previous.isProse) return row.hasDrinkTerm && !SENTENCE_PART.test(row.text);
-  if (fillsColumn(previous, peers) && !(hasPrice(previous) && row.isDated)) return false;
+  const mayBeWrapped =
+    fillsColumn(previous, peers) && !(hasPrice(previous) && row.hasVintageOrStrength);
+  if (mayBeWrapped) return false;
   // The vintage on one row and the price on the next make one drink.
-  if (previous.isDated && !row.isDated && hasPrice(row)) return false;
-  return hasUsualOutline(rows.slice(index), peers) || repeatsName(row, block, peers);
+  if (previous.hasVintageOrStrength && !row.hasVintageOrStrength && hasPrice(row)) return false;
+  return hasUsualStructure(rows.slice(index), peers) || repeatsName(row, block, peers);
 }
 
 function splitDrinks(block: Block, peers: Block[]): Block[] {

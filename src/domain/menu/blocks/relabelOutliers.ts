@@ -1,7 +1,8 @@
 import { computeShare, sliceWindow } from '../arrays';
 import { haveSameTypography } from '../geometry/typography';
+import { hasPrice } from '../price';
 import type { LabelledRow } from './block';
-import { hasPrice, isWiderPitch } from './rowPatterns';
+import { isWiderPitch } from './rowPatterns';
 
 interface RowPair {
   previous: LabelledRow;
@@ -15,8 +16,23 @@ const MIN_PEER_COUNT = 3;
 const MIN_MAJORITY_SHARE = 0.66;
 
 function listTraits(row: LabelledRow): boolean[] {
-  const { isDated, isProse, isSectionTitle, isOffTopic, isField, hasMarker = false } = row;
-  return [hasPrice(row), isDated, isProse, isSectionTitle, isOffTopic, isField, hasMarker];
+  const {
+    hasVintageOrStrength,
+    isProse,
+    isSectionTitle,
+    isOffTopic,
+    isField,
+    hasMarker = false,
+  } = row;
+  return [
+    hasPrice(row),
+    hasVintageOrStrength,
+    isProse,
+    isSectionTitle,
+    isOffTopic,
+    isField,
+    hasMarker,
+  ];
 }
 
 function pairRow(row: LabelledRow, index: number, rows: LabelledRow[]): RowPair {
@@ -26,14 +42,16 @@ function pairRow(row: LabelledRow, index: number, rows: LabelledRow[]): RowPair 
   return { previous, row, traits: traits.join() };
 }
 
-function arePeers({ row, previous, traits }: RowPair, other: RowPair): boolean {
+function haveSamePitch(first: LabelledRow, second: LabelledRow): boolean {
   return (
-    traits === other.traits &&
-    haveSameTypography(row, other.row) &&
-    haveSameTypography(previous, other.previous) &&
-    !isWiderPitch(row.pitchAbove, other.row.pitchAbove) &&
-    !isWiderPitch(other.row.pitchAbove, row.pitchAbove)
+    !isWiderPitch(first.pitchAbove, second.pitchAbove) &&
+    !isWiderPitch(second.pitchAbove, first.pitchAbove)
   );
+}
+
+function arePeers({ row, previous, traits }: RowPair, other: RowPair): boolean {
+  if (traits !== other.traits || !haveSamePitch(row, other.row)) return false;
+  return haveSameTypography(row, other.row) && haveSameTypography(previous, other.previous);
 }
 
 /**

@@ -12,7 +12,7 @@ const CARDS = [
   ['Harbor', 'Low Tide', '$6'],
   ['Foxglove', 'Green Room', '$8'],
   ['Old Quay', 'Slipway', '$5'],
-  ['Kestrel', 'High Wire', '$9'],
+  ['Kestrel', 'Tall Mast', '$9'],
   ['Lantern', 'Late Ferry', '$4'],
   ['Millrace', 'Long Weekend', '$6'],
   ['Two Oars', 'Backwater', '$7'],

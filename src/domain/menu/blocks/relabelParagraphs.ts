@@ -1,8 +1,9 @@
 import { computeMedian, computeShare, holdsForMost, sliceWindow, splitWhere } from '../arrays';
 import { haveSameTypography } from '../geometry/typography';
+import { hasPrice } from '../price';
 import { endsInConnective } from '../wording/analyzeWording';
 import { MAX_BLOCK_ROW_COUNT, type LabelledRow } from './block';
-import { findNearbyRows, hasPrice, MIN_PITCH_RATIO } from './rowPatterns';
+import { findNearbyRows, isBroadTerm, MIN_PITCH_RATIO } from './rowPatterns';
 
 /** Several rows with space around them, and with the figures of one drink. */
 type Paragraph = LabelledRow[];
@@ -20,11 +21,11 @@ function measureInnerPitch(rows: LabelledRow[]): number {
 }
 
 /** True if `rows` are a name and more, with one price or, without any, one strength or vintage. */
-function describeOneDrink(rows: LabelledRow[]): boolean {
+function isOneDrink(rows: LabelledRow[]): boolean {
   const count =
     rows.filter(hasPrice).length ||
     rows.filter((row) => row.hasStrength).length ||
-    rows.filter((row) => row.isDated).length;
+    rows.filter((row) => row.hasVintageOrStrength).length;
   return rows.length > 1 && count === 1 && !rows[0]?.isProse;
 }
 
@@ -44,7 +45,7 @@ function sampleParagraphs(rows: LabelledRow[]): Paragraph[] {
   let index = 0;
   while (index < rows.length) {
     const run = readSpacedRun(rows, index);
-    const isSample = describeOneDrink(run);
+    const isSample = isOneDrink(run);
     if (isSample) samples.push(run);
     index += isSample ? run.length : 1;
   }
@@ -64,10 +65,13 @@ function findParagraphs(rows: LabelledRow[]): Paragraph[] {
     rows,
     (previous, row) =>
       row.pitchAbove > maxPitch && (previous.isProse || !endsInConnective(previous.text)),
-  ).filter((run) => run.length <= maxRowCount && describeOneDrink(run));
+  ).filter((run) => run.length <= maxRowCount && isOneDrink(run));
 }
 
-/** Bin numbers and bullets show where a drink starts more reliably than space does. */
+/**
+ * True if most of `rows` are in paragraphs. False for rows with bin numbers or bullets, which show
+ * where a drink starts more reliably than space does.
+ */
 function isSetInParagraphs(rows: LabelledRow[], paragraphRows: Set<LabelledRow>): boolean {
   return (
     computeShare(rows, (row) => paragraphRows.has(row)) >= MIN_PARAGRAPH_SHARE &&
@@ -75,13 +79,13 @@ function isSetInParagraphs(rows: LabelledRow[], paragraphRows: Set<LabelledRow>)
   );
 }
 
-/** Omits a heading that stands close above a drink. It differs from how the `peers` start. */
+/** Removes leading heading rows from `paragraph`, unless most `peers` start with a similar row. */
 function skipHeading(paragraph: Paragraph, peers: Paragraph[]): Paragraph {
   const [row, ...otherRows] = paragraph;
   if (row?.label !== 'heading') return paragraph;
-  // The one price is that of a whole section.
+  // A priced heading makes the rows a section with one price, not a drink.
   if (hasPrice(row)) return [];
-  if (row.isGeneric && !row.hasDrinkTerm && otherRows[0]?.isGeneric) return otherRows;
+  if (isBroadTerm(row) && otherRows[0]?.isGeneric) return otherRows;
   const startsAlike = ([first = row, ...rest]: Paragraph): boolean =>
     haveSameTypography(first, row) && (!row.isGeneric || rest.length >= otherRows.length);
   return holdsForMost(peers, startsAlike) ? paragraph : skipHeading(otherRows, peers);
@@ -95,8 +99,8 @@ export function relabelParagraphs(rows: LabelledRow[]): LabelledRow[] {
   const firstRows = new Set(paragraphs.map(([first]) => first));
   const paragraphRows = new Set(paragraphs.flat());
   return rows.map((row, index) => {
-    if (!paragraphRows.has(row) || !isSetInParagraphs(findNearbyRows(rows, index), paragraphRows))
-      return row;
+    if (!paragraphRows.has(row)) return row;
+    if (!isSetInParagraphs(findNearbyRows(rows, index), paragraphRows)) return row;
     return { ...row, label: firstRows.has(row) ? 'start' : 'continuation' };
   });
 }

@@ -1,4 +1,5 @@
 import { computeShare, sliceWindow } from '../arrays';
+import { hasPrice } from '../price';
 import type { OrderedRow } from '../rows/orderRows';
 import type { Wording } from '../wording/analyzeWording';
 
@@ -9,7 +10,7 @@ const MIN_RECURRENCE_COUNT = 3;
 const MAX_RECURRENCE_PERIOD = 4;
 const MIN_SEPARATED_SHARE = 0.75;
 
-/** True if `pitch` clearly exceeds `otherPitch`. The end of a column gives no evidence. */
+/** True if `pitch` clearly exceeds `otherPitch`. False for the infinite pitch at a column's end. */
 export function isWiderPitch(pitch: number, otherPitch: number): boolean {
   return Number.isFinite(pitch) && pitch > MIN_PITCH_RATIO * otherPitch;
 }
@@ -22,18 +23,19 @@ export function isNearerPrevious(row: OrderedRow): boolean {
   return isWiderPitch(row.pitchBelow, row.pitchAbove);
 }
 
-export function hasPrice(item: { price?: string } | undefined): boolean {
-  return item?.price !== undefined;
-}
-
 /** True for a row that is a whole wine, with a name and a grape: "Stone Hill Merlot". */
 export function namesWine(row: Wording): boolean {
   return row.hasGrape && !row.isGeneric && !row.isProse;
 }
 
+/** True for a generic row that is too broad to be a drink: "Red", "Italy". */
+export function isBroadTerm(row: Wording): boolean {
+  return row.isGeneric && !row.hasDrinkTerm;
+}
+
 /** True if `row` has only the ends of cells that wrap in the table row `previous`. */
 export function wrapsCells(row: OrderedRow, previous: OrderedRow): boolean {
-  return previous.cells.length > row.cells.length && !hasPrice(row) && !row.isDated;
+  return previous.cells.length > row.cells.length && !hasPrice(row) && !row.hasVintageOrStrength;
 }
 
 /** Returns `rows[index]` and the rows around it in reading order. */

@@ -13,7 +13,7 @@ const MIN_NAME_LENGTH = 3;
 const DIETARY_MARK = / \((?:v|ve|vg|gf)\)/gi;
 const TRAILING_SEPARATOR = /[\s,;:(|•·©~–—-]{1,6}$/;
 
-/** Splits "Resin · 9.1% · Double IPA" before its strength. */
+/** Splits `text` before its strength, where the name ends: "Low Tide · 6.4% · Porter". */
 function splitAtStrength(text: string): { name: string; remainder?: string } {
   const index = findStrength(text)?.index ?? 0;
   if (index < MIN_NAME_LENGTH) return { name: text.replace(TRAILING_SEPARATOR, '') || text };
@@ -43,17 +43,22 @@ function listContext(cells: Cell[], nameCells: Set<Cell>): (string | undefined)[
   ]);
 }
 
-/** A comma separates parts that are set differently: "PINOT NOIR, Stone Hill". */
+/** True if `cell` and `next` are separate parts of a name: "PINOT NOIR" and "Stone Hill". */
+function needsComma(cell: Cell, next: Cell): boolean {
+  if (endsInConnective(cell.text)) return false;
+  const changesCase = cell.isUppercase !== next.isUppercase;
+  const isTermBeforeName = cell.isGeneric && !next.isGeneric;
+  const isGrapeBeforeList = cell.hasGrape && next.text.includes(',');
+  return changesCase || isTermBeforeName || isGrapeBeforeList;
+}
+
 function joinNameCells(cells: Cell[]): string {
   return cells
     .map((cell, index) => {
       const next = cells[index + 1];
-      if (!next || endsInConnective(cell.text)) return cell.text;
-      const isSetApart =
-        cell.isUppercase !== next.isUppercase ||
-        (cell.isGeneric && !next.isGeneric) ||
-        (next.text.includes(',') && cell.hasGrape);
-      return isSetApart ? `${cell.text.replace(TRAILING_SEPARATOR, '')},` : cell.text;
+      return next && needsComma(cell, next)
+        ? `${cell.text.replace(TRAILING_SEPARATOR, '')},`
+        : cell.text;
     })
     .join(' ');
 }
@@ -74,7 +79,7 @@ function composeEntry(block: Block, headings: Headings, nameCells: Set<Cell>): M
 /** Errs toward true, so that a mistake of the parser cannot hide a drink from Review. */
 function couldBeDrink(cell: Cell, indexInBlock: number): boolean {
   const isDescription = cell.isProse && indexInBlock > 0;
-  return cell.hasTerm || cell.isDated || !(cell.isSectionTitle || isDescription);
+  return cell.hasTerm || cell.hasVintageOrStrength || !(cell.isSectionTitle || isDescription);
 }
 
 /** Writes one entry per block that is a drink, and lists the text that no entry's name includes. */

@@ -2,7 +2,7 @@ import { splitWhere } from '../arrays';
 import type { Block } from '../blocks/block';
 import type { OrderedRow } from '../rows/orderRows';
 
-/** One name with such a word is no evidence: "Elvis Juice". */
+/** A single name with an off-topic word may be a beer: "Comet Juice". */
 const MIN_OFF_TOPIC_COUNT = 2;
 /** The word list knows only some of the dishes and soft drinks in a section. */
 const MIN_OFF_TOPIC_SHARE = 0.3;
@@ -10,16 +10,20 @@ const MIN_OFF_TOPIC_SHARE = 0.3;
 /** Omits descriptions, and the ingredients under a dish: "pecorino, sherry vinegar". */
 function selectFactualRows({ rows }: Block): OrderedRow[] {
   const isDish = rows[0].hasOffTopicWord;
-  return rows.filter((row, index) => !row.isProse && (index === 0 || row.isDated || !isDish));
+  return rows.filter(
+    (row, index) => !row.isProse && (index === 0 || row.hasVintageOrStrength || !isDish),
+  );
 }
 
-/** A style is not enough under a heading such as "Desserts": "Rum Baba". */
+/** True for a grape, brand, vintage or strength. A style may be part of a dish: "Rum Baba". */
 function isCertainDrink(block: Block): boolean {
-  return selectFactualRows(block).some((row) => row.hasGrape || row.hasBrand || row.isDated);
+  return selectFactualRows(block).some(
+    (row) => row.hasGrape || row.hasBrand || row.hasVintageOrStrength,
+  );
 }
 
 function isLikelyDrink(block: Block): boolean {
-  return selectFactualRows(block).some((row) => row.hasDrinkTerm || row.isDated);
+  return selectFactualRows(block).some((row) => row.hasDrinkTerm || row.hasVintageOrStrength);
 }
 
 function isOffTopicRun(run: Block[]): boolean {

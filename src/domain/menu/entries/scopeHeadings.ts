@@ -13,7 +13,7 @@ export interface Headings {
 }
 
 const MAX_HEADING_DEPTH = 4;
-/** Themes such as "Crisp and Bright" are few and have many drinks each; producers are the reverse. */
+/** Producer headings are many with few drinks each, unlike themes such as "Light and Lively". */
 const MIN_PRODUCER_COUNT = 4;
 const MAX_DRINKS_PER_PRODUCER = 3;
 const MIN_BRAND_COUNT = 2;
@@ -25,17 +25,17 @@ function selectTitleCells({ cells, isSectionTitle }: Row): Cell[] {
   return isSectionTitle && cells.length > 1 ? cells.filter((cell) => cell.hasTerm) : cells;
 }
 
-/**
- * Returns the headings in force after `heading`, nearest first. It ends those of its own rank, and
- * a style ends any other: "Red" is never inside "Rosé", however perspective sizes them.
- */
+/** A style never contains another: "Red" is not inside "Rosé", whatever their sizes. */
+function canContain(outer: Row, heading: Row): boolean {
+  return (outer.isGeneric || outer.hasTerm) && !(outer.hasStyle && heading.hasStyle);
+}
+
+/** Returns the headings that apply after `heading`, nearest first. It ends those of its own rank. */
 function openHeading(heading: Row, openHeadings: Row[], followsHeading: boolean): Row[] {
-  const outerHeadings = openHeadings.filter(
-    (outer, index) =>
-      (outer.isGeneric || outer.hasTerm) &&
-      !(outer.hasStyle && heading.hasStyle) &&
-      (isMoreProminent(outer, heading) || (followsHeading && index === 0)),
-  );
+  const outerHeadings = openHeadings.filter((outer, index) => {
+    const isDirectlyAbove = followsHeading && index === 0;
+    return canContain(outer, heading) && (isDirectlyAbove || isMoreProminent(outer, heading));
+  });
   return [heading, ...outerHeadings].slice(0, MAX_HEADING_DEPTH);
 }
 
@@ -45,11 +45,9 @@ function hasProducerHeadings(blocks: Block[], drinks: Set<Block>): boolean {
     return block.role === 'heading' && !block.rows[0].isGeneric && next && drinks.has(next);
   });
   const brandCount = headings.filter(({ rows }) => rows[0].hasBrand && !rows[0].hasStyle).length;
-  return (
-    brandCount >= Math.max(MIN_BRAND_COUNT, headings.length / 2) ||
-    (headings.length >= MIN_PRODUCER_COUNT &&
-      drinks.size <= MAX_DRINKS_PER_PRODUCER * headings.length)
-  );
+  if (brandCount >= Math.max(MIN_BRAND_COUNT, headings.length / 2)) return true;
+  const hasShortSections = drinks.size <= MAX_DRINKS_PER_PRODUCER * headings.length;
+  return headings.length >= MIN_PRODUCER_COUNT && hasShortSections;
 }
 
 /** Pairs each of `drinks` with the headings above it in `blocks`. */
@@ -62,7 +60,8 @@ export function scopeHeadings(
   let openHeadings: Row[] = [];
   return blocks.flatMap((block, index) => {
     const [firstRow] = block.rows;
-    const isUnmarkedHeading = !drinks.has(block) && firstRow.isGeneric && !firstRow.isDated;
+    const isUnmarkedHeading =
+      !drinks.has(block) && firstRow.isGeneric && !firstRow.hasVintageOrStrength;
     if (block.role === 'heading' || isUnmarkedHeading) {
       openHeadings = openHeading(firstRow, openHeadings, blocks[index - 1]?.role === 'heading');
     }

@@ -55,9 +55,9 @@ test('soft drinks are left out under a heading that does not say what they are',
 });
 
 test('one beer named after a soft drink is kept', () => {
-  const lines = buildColumn(['Low Tide\t6', 'Jungle Juice\t7']);
+  const lines = buildColumn(['Low Tide\t6', 'Comet Juice\t7']);
 
-  expect(parseTexts(lines)).toEqual(['Low Tide', 'Jungle Juice']);
+  expect(parseTexts(lines)).toEqual(['Low Tide', 'Comet Juice']);
 });
 
 test.each(['Corkage\t25', 'Coperto\t3', 'Mon-Fri 4-6pm', 'oldquay.com', 'Page 3'])(

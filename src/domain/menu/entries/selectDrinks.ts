@@ -1,8 +1,8 @@
 import { holdsForMost, sliceWindow } from '../arrays';
 import type { Block } from '../blocks/block';
-import { hasPrice } from '../blocks/rowPatterns';
 import { areAligned } from '../geometry/box';
 import { haveSameSize, haveSameTypography } from '../geometry/typography';
+import { hasPrice } from '../price';
 import { dropOffTopicBlocks } from './dropOffTopicBlocks';
 
 const BLOCK_WINDOW_RADIUS = 8;
@@ -10,24 +10,25 @@ const BLOCK_WINDOW_RADIUS = 8;
 const MIN_PATTERN_COUNT = 4;
 
 function hasDrinkWording(block: Block): boolean {
-  return block.rows.some((row) => row.hasTerm || row.isDated);
+  return block.rows.some((row) => row.hasTerm || row.hasVintageOrStrength);
 }
 
-/** Among priced drinks, a block without a price needs their look, or the words of a drink. */
+/** Among priced drinks, an unpriced block needs their typography or the words of a drink. */
 function fitsPricedBlocks(block: Block, pricedBlocks: Block[]): boolean {
   const [row, secondRow] = block.rows;
-  const isLookAlike = ({ rows: [other] }: Block): boolean =>
+  const isSimilar = ({ rows: [other] }: Block): boolean =>
     areAligned(row, other) && haveSameTypography(row, other);
-  if (!hasDrinkWording(block)) return holdsForMost(pricedBlocks, isLookAlike);
-  if (row.isGeneric && !row.isDated && !secondRow) {
+  if (!hasDrinkWording(block)) return holdsForMost(pricedBlocks, isSimilar);
+  const couldBeHeading = row.isGeneric && !row.hasVintageOrStrength && !secondRow;
+  if (couldBeHeading) {
     return (
-      holdsForMost(pricedBlocks, isLookAlike) && pricedBlocks.some(({ rows }) => rows[0].isGeneric)
+      holdsForMost(pricedBlocks, isSimilar) && pricedBlocks.some(({ rows }) => rows[0].isGeneric)
     );
   }
-  return row.hasBrand || secondRow?.isProse === false || pricedBlocks.some(isLookAlike);
+  return row.hasBrand || secondRow?.isProse === false || pricedBlocks.some(isSimilar);
 }
 
-/** Without prices, only a block that has no look-alike is left out: a logo or a footer. */
+/** Among unpriced blocks, only one that resembles no other is left out: a logo or a footer. */
 function fitsUnpricedBlocks(block: Block, others: Block[]): boolean {
   const [row] = block.rows;
   return (

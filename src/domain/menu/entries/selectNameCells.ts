@@ -1,18 +1,19 @@
 import { computeShare } from '../arrays';
 import type { Block } from '../blocks/block';
-import { hasPrice, namesWine } from '../blocks/rowPatterns';
+import { namesWine } from '../blocks/rowPatterns';
 import { haveSameTypography, isLarger, isMuchLarger } from '../geometry/typography';
+import { hasPrice } from '../price';
 import type { Row } from '../rows/buildRows';
 import type { Cell } from '../rows/describeCells';
 import { endsInConnective } from '../wording/analyzeWording';
 
-/** A producer and a name. Further cells of a table are context. */
+/** A name takes at most two cells: the producer's and the drink's. Further cells are detail. */
 const MAX_NAME_CELL_COUNT = 2;
-/** The share of first rows like "Pinot Noir" from which the second rows hold the names. */
+/** If this share of drinks start with a generic row ("Pinot Noir"), the second rows are names. */
 const MIN_GENERIC_SHARE = 0.3;
-/** "80% Merlot, 20% Cabernet Franc". */
+/** Two percentages, as in a list of grapes: "80% Merlot, 20% Cabernet Franc". */
 const BLEND = /%[^%]*%/;
-/** The range covers the Latin blocks of Unicode. */
+/** Two successive letters outside the Latin blocks of Unicode. */
 const NON_LATIN_WORD = /(?:(?![A-\u024f\u1e00-\u1eff])\p{L}){2}/u;
 
 function isOrigin({ isGeneric, hasTerm, hasGrape, hasStyle }: Row): boolean {
@@ -20,17 +21,16 @@ function isOrigin({ isGeneric, hasTerm, hasGrape, hasStyle }: Row): boolean {
 }
 
 function isWrappedName(firstRow: Row, secondRow: Row, thirdRow?: Row): boolean {
-  const completesName =
-    (hasPrice(secondRow) && !isOrigin(secondRow)) ||
-    (thirdRow !== undefined && isLarger(secondRow, thirdRow)) ||
-    (secondRow.isGeneric && secondRow.hasGrape && !firstRow.hasTerm);
-  return (
-    endsInConnective(firstRow.text) || (completesName && haveSameTypography(firstRow, secondRow))
-  );
+  if (endsInConnective(firstRow.text)) return true;
+  if (!haveSameTypography(firstRow, secondRow)) return false;
+  const endsInPrice = hasPrice(secondRow) && !isOrigin(secondRow);
+  const precedesSmallPrint = thirdRow !== undefined && isLarger(secondRow, thirdRow);
+  const addsGrape = secondRow.isGeneric && secondRow.hasGrape && !firstRow.hasTerm;
+  return endsInPrice || precedesSmallPrint || addsGrape;
 }
 
 function isProducerAboveName(firstRow: Row, secondRow: Row): boolean {
-  if (isMuchLarger(secondRow, firstRow)) return !firstRow.isDated;
+  if (isMuchLarger(secondRow, firstRow)) return !firstRow.hasVintageOrStrength;
   return !firstRow.hasTerm && namesWine(secondRow) && !secondRow.text.endsWith('.');
 }
 
@@ -50,7 +50,7 @@ function selectNameRows(block: Block, leadsWithTypes: boolean): Row[] {
   }
   if (isTransliteration(firstRow, secondRow)) return [secondRow];
   const startsWithType =
-    firstRow.isGeneric || (leadsWithTypes && firstRow.hasTerm && !firstRow.isDated);
+    firstRow.isGeneric || (leadsWithTypes && firstRow.hasTerm && !firstRow.hasVintageOrStrength);
   const takesTwoRows =
     (startsWithType && !secondRow.isGeneric) ||
     isProducerAboveName(firstRow, secondRow) ||

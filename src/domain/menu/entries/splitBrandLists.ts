@@ -5,7 +5,7 @@ import type { MenuEntry } from '../menuEntry';
 import { startsInLowercase } from '../wording/prose';
 
 const LIST_SEPARATOR = /[,;] | [•·*|/] /;
-/** Two brands may be one drink and its producer: "Fat Tire, New Belgium". */
+/** A line with only two brands may be one drink and its producer. */
 const MIN_BRAND_COUNT = 3;
 const MIN_SPIRIT_LIST_COUNT = 3;
 
@@ -50,8 +50,8 @@ function namesOnlyDrinks(parts: string[]): boolean {
 }
 
 /**
- * Splits "Heineken, Guinness, Peroni" into an entry per drink. The commas in one drink's name look
- * the same, so a page is split only if one of its lines names several brands.
+ * Splits a list of brands into an entry per drink: "Heineken, Guinness, Peroni". A single name can
+ * have commas too, so a page is split only if one of its lines names several brands.
  */
 export function splitBrandLists(entries: MenuEntry[]): MenuEntry[] {
   if (!hasBrandLists(entries)) return entries;

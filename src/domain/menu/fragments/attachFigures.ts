@@ -15,7 +15,7 @@ import { analyzeWording } from '../wording/analyzeWording';
 import type { Fragment, PageFragments } from './readFragments';
 
 /** A figure and the nearest text in each direction. */
-interface Surroundings {
+interface FigureContext {
   figure: Fragment;
   left?: Fragment;
   right?: Fragment;
@@ -41,7 +41,7 @@ function findLeftText(figure: Fragment, texts: Fragment[]): Fragment | undefined
   return findMinimum(column, (text) => Math.abs(text.centerY - figure.centerY));
 }
 
-/** Looks past a line with the strength, which a card has between its text and its price. */
+/** Returns the text above `figure`. For a price, one of `strengths` may stand between the two. */
 function findTextAbove(
   figure: Fragment,
   texts: Fragment[],
@@ -55,7 +55,7 @@ function findTextAbove(
   return texts.findLast(isAbove) ?? (strength && findTextAbove(strength, texts, []));
 }
 
-function findSurroundings({ texts, figures }: PageFragments): Surroundings[] {
+function findFigureContexts({ texts, figures }: PageFragments): FigureContext[] {
   const figureSet = new Set(figures);
   const strengthSet = new Set(figures.filter(({ text }) => findStrength(text)));
   const fragments = [...texts, ...figures].sort(compareBoxes);
@@ -77,20 +77,26 @@ function findSurroundings({ texts, figures }: PageFragments): Surroundings[] {
  * A number between two columns may be the left one's price or the right one's bin number. Only the
  * first column is unambiguous, so it sets the largest gap between a leading number and its text.
  */
-function measureMaxLeadingGap(surroundings: Surroundings[]): number {
-  const gaps = surroundings.flatMap(({ figure, left, right }) =>
+function measureMaxLeadingGap(contexts: FigureContext[]): number {
+  const gaps = contexts.flatMap(({ figure, left, right }) =>
     right && !left && BIN_NUMBER.test(figure.text) ? [right.left - figure.right] : [],
   );
   return gaps.length < MIN_BIN_COUNT ? -Infinity : BIN_GAP_TOLERANCE * (computeMedian(gaps) ?? 0);
 }
 
+function isBinNumber({ figure, right }: FigureContext, maxLeadingGap: number): boolean {
+  if (!right || !BIN_NUMBER.test(figure.text)) return false;
+  return right.left - figure.right <= maxLeadingGap;
+}
+
 /** True if the figure is aligned under a text, and not level with a text of the same column. */
-function isStacked({ figure, left, above }: Surroundings): boolean {
+function isStacked({ figure, left, above }: FigureContext): boolean {
   return (
     above !== undefined && areAligned(above, figure) && !(left && overlapsHorizontally(left, above))
   );
 }
 
+/** True for a section title, or a text too narrow to be a name above `figure`: "Glass". */
 function isColumnHeader({ text, frame }: Fragment, figure: Fragment): boolean {
   return (
     frame.width < MIN_NAME_TO_PRICE_WIDTH * figure.frame.width ||
@@ -99,13 +105,13 @@ function isColumnHeader({ text, frame }: Fragment, figure: Fragment): boolean {
 }
 
 /** A price belongs to the text on its left, unless it stands under a name in a later column. */
-function findOwner(surrounding: Surroundings): Fragment | undefined {
-  const { figure, left, right, above } = surrounding;
+function findOwner(context: FigureContext): Fragment | undefined {
+  const { figure, left, right, above } = context;
   // The first price of a list that prints prices before names stands under the list's heading.
   const isLeading = right && right.left - figure.right <= MAX_LEADING_GAP * figure.height;
   if (!left) return isLeading ? undefined : above;
   if (!above || above.price || isLarger(above, left) || findVintage(figure.text)) return left;
-  return isStacked(surrounding) && !isColumnHeader(above, figure) ? above : left;
+  return isStacked(context) && !isColumnHeader(above, figure) ? above : left;
 }
 
 function addLeadingFigure(text: Fragment, figure: Fragment): Fragment {
@@ -136,21 +142,19 @@ function addTrailingFigure(text: Fragment, figure: Fragment): Fragment {
 
 /** Gives each price, vintage, strength and bin number that stands alone to the text it is for. */
 export function attachFigures(fragments: PageFragments): Fragment[] {
-  const surroundings = findSurroundings(fragments);
-  const maxLeadingGap = measureMaxLeadingGap(surroundings);
-  const stackedFigures = surroundings.filter(isStacked);
+  const contexts = findFigureContexts(fragments);
+  const maxLeadingGap = measureMaxLeadingGap(contexts);
+  const stackedFigures = contexts.filter(isStacked);
   const printsFiguresBelow =
-    stackedFigures.length >= Math.max(MIN_STACKED_COUNT, surroundings.length / 2);
+    stackedFigures.length >= Math.max(MIN_STACKED_COUNT, contexts.length / 2);
   const updatedTexts = new Map<Fragment, Fragment>();
   const getUpdated = (text: Fragment): Fragment => updatedTexts.get(text) ?? text;
 
-  surroundings.sort((first, second) => first.figure.left - second.figure.left);
-  for (const surrounding of surroundings) {
-    const { figure, right, above } = surrounding;
-    const isBin =
-      right && BIN_NUMBER.test(figure.text) && right.left - figure.right <= maxLeadingGap;
-    const nearestOwner = isBin ? undefined : findOwner(surrounding);
-    const owner = printsFiguresBelow && isStacked(surrounding) ? above : nearestOwner;
+  contexts.sort((first, second) => first.figure.left - second.figure.left);
+  for (const context of contexts) {
+    const { figure, right, above } = context;
+    const nearestOwner = isBinNumber(context, maxLeadingGap) ? undefined : findOwner(context);
+    const owner = printsFiguresBelow && isStacked(context) ? above : nearestOwner;
     if (owner) updatedTexts.set(owner, addTrailingFigure(getUpdated(owner), figure));
     else if (right) updatedTexts.set(right, addLeadingFigure(getUpdated(right), figure));
   }

@@ -33,13 +33,21 @@ const MAX_WORD_GAP = 0.7;
 const MAX_WIDE_WORD_GAP = 1.3;
 const MAX_BRIDGED_GAP = 8;
 const MAX_BRIDGE_OFFSET = 2;
-const MIN_LABEL_COUNT = 3;
-const MIN_LABEL_SHARE = 0.25;
+/** This many lines with one left edge are a column. */
+const MIN_COLUMN_LINE_COUNT = 3;
+const MIN_PRICE_LABEL_COUNT = 3;
+const MIN_PRICE_LABEL_SHARE = 0.25;
 const LETTER = /\p{L}/gu;
 const FIGURE_WORD = /^\W{0,2}(?:\d|(?:abv|ibus?|n\.?v|eur|usd|chf)\b)/i;
+const DIGIT_OR_NON_VINTAGE = /\d|\bN\.?V\b/;
 const SIZED_SERVING = /\d ?(?:[o0]z|[mc]l)\.? (?:draft|draught|can|pour|snifter|tulip)\b/gi;
 /** OCR reads some bullets as other signs. */
 const BULLET = /^(?:[•▪●■►] ?|[*©>] )/;
+
+/** Returns the right edge of `fragment`, including the figures that belong to it. */
+export function getOuterRight(fragment: Fragment): number {
+  return fragment.figuresRight ?? fragment.right;
+}
 
 function countLetters(text: string): number {
   const words = text
@@ -47,6 +55,16 @@ function countLetters(text: string): number {
     .split(' ')
     .filter((word) => !FIGURE_WORD.test(word) && !isServing(word));
   return words.join('').match(LETTER)?.length ?? 0;
+}
+
+function hasWords(text: string, isKnownDrinkName: (text: string) => boolean): boolean {
+  if (countLetters(text) >= MIN_LETTER_COUNT) return true;
+  return text !== '' && (analyzeWording(text).hasBrand || isKnownDrinkName(text));
+}
+
+function startsColumn({ left, height }: Fragment, neighbors: Fragment[]): boolean {
+  const alignedLines = neighbors.filter((other) => Math.abs(other.left - left) < height / 2);
+  return alignedLines.length >= MIN_COLUMN_LINE_COUNT;
 }
 
 /**
@@ -57,14 +75,13 @@ function isBrokenLine(left: Fragment, right: Fragment, neighbors: Fragment[]): b
   const gap = (right.left - left.right) / Math.max(left.height, right.height);
   if (left.price !== undefined || gap > MAX_BRIDGED_GAP) return false;
   if (gap <= MAX_WORD_GAP) return true;
-  const startsColumn =
-    neighbors.filter((other) => Math.abs(other.left - right.left) < right.height / 2).length > 2;
+  if (startsColumn(right, neighbors)) return false;
   const bridgesGap = (other: Fragment): boolean =>
     other.left < left.right &&
     other.right > right.left &&
     areAligned(other, left) &&
     measureVerticalOffset(other, left) <= MAX_BRIDGE_OFFSET;
-  return !startsColumn && (gap <= MAX_WIDE_WORD_GAP || neighbors.some(bridgesGap));
+  return gap <= MAX_WIDE_WORD_GAP || neighbors.some(bridgesGap);
 }
 
 function joinPieces(left: Fragment, right: Fragment): Fragment {
@@ -77,12 +94,12 @@ function joinPieces(left: Fragment, right: Fragment): Fragment {
   };
 }
 
-/** Returns the texts that only say what a price is for, as their repetition shows: "Club $25". */
+/** Returns the texts that recur before many prices, and so label a price: "Members $25". */
 function findPriceLabels(texts: Fragment[]): Set<Fragment> {
   const pricedTexts = texts.filter(({ price }) => price !== undefined);
   const counts = new Map<string, number>();
   for (const { text } of pricedTexts) counts.set(text, (counts.get(text) ?? 0) + 1);
-  const minCount = Math.max(MIN_LABEL_COUNT, MIN_LABEL_SHARE * pricedTexts.length);
+  const minCount = Math.max(MIN_PRICE_LABEL_COUNT, MIN_PRICE_LABEL_SHARE * pricedTexts.length);
   return new Set(
     pricedTexts.filter(
       ({ text }) => (counts.get(text) ?? 0) >= minCount && !analyzeWording(text).hasTerm,
@@ -102,12 +119,9 @@ export function readFragments(
     if (line.height < minHeight) continue;
     const { text, price } = splitPrice(line.text.replace(BULLET, ''));
     const fragment = { ...line, text, price };
-    if (
-      countLetters(text) >= MIN_LETTER_COUNT ||
-      (text !== '' && (analyzeWording(text).hasBrand || isKnownDrinkName(text)))
-    ) {
+    if (hasWords(text, isKnownDrinkName)) {
       texts.push({ ...fragment, hasMarker: BULLET.test(line.text) });
-    } else if (price || /\d|\bN\.?V\b/.test(line.text)) {
+    } else if (price || DIGIT_OR_NON_VINTAGE.test(line.text)) {
       figures.push(fragment);
     }
   }

@@ -69,7 +69,7 @@ test('a few numbered names in a plain list keep their numbers', () => {
   expect(parseTexts(buildColumn(names))).toEqual(names);
 });
 
-test('names that lost their price keep their numbers on a page with a price column', () => {
+test('names whose price OCR missed keep their numbers on a page with a price column', () => {
   const pricedNames = ['Kestrel', 'Old Quay', 'Blackwater', 'Red Gate', 'Two Gates', 'Windy Cape'];
   const numberedNames = ['Harbor 47', 'Old Mill 101', 'Long Acre 23'];
   const lines = buildColumn([...pricedNames.map((name) => `${name}\t$9`), ...numberedNames]);

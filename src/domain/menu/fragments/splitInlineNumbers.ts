@@ -1,27 +1,27 @@
 import { findTermsInText } from '../../dictionary/findTerms';
 import { computeShare, holdsForMost } from '../arrays';
-import { hasPrice } from '../blocks/rowPatterns';
 import { findVintage } from '../figures';
 import { findNeighbors } from '../geometry/neighbors';
-import { splitBarePrice, type PricedText } from '../price';
-import type { Fragment } from './readFragments';
+import { hasPrice, splitBarePrice, type PricedText } from '../price';
+import { getOuterRight, type Fragment } from './readFragments';
 
 const MIN_PATTERN_COUNT = 3;
-/** Low enough for entries of four lines. */
+/** The share of lines with a price on a priced page. It allows for entries of four lines. */
 const MIN_PATTERN_SHARE = 0.2;
 const MIN_SECOND_PRICE_SHARE = 0.6;
-/** Low enough for a page with three price columns. */
+/** The share of nearby prices that make a column. It allows for three price columns. */
 const MIN_COLUMN_SHARE = 0.3;
 const COMMON_AGE = /^(?:8|10|12|14|15|16|17|18|21|25|30)$/;
-/** "12. lager" or "#12 Lager", but not "12 oz" or "12 Year". */
+const FOUR_DIGITS = /^\d{4}$/;
+/** A number before a name, unless a unit follows it: "12. Lager" or "#12 Lager", not "12 oz". */
 const LEADING_NUMBER =
   /^(?:(?:#|No\.?|Bin) ?)?(\d{1,5})(?:[.):] | [-–|] | (?![\p{Ll}%]|Year|YEAR|IBU))(?=\S)/u;
 /** Few names start with a number this high. */
 const MIN_TYPICAL_BIN_NUMBER = 100;
 
-/** True if the bare `price` could end a name: "Glenfiddich 12", "Kronenbourg 1664". */
+/** True if the bare `price` could be an age or a year that ends a name: "Glenfiddich 12". */
 function mayBeInName({ text, price = '' }: PricedText): boolean {
-  if (/^\d{4}$/.test(price)) return true;
+  if (FOUR_DIGITS.test(price)) return true;
   if (!COMMON_AGE.test(price)) return false;
   const categories = findTermsInText(text).map((term) => term.category);
   return !categories.includes('wine') && !categories.includes('beer');
@@ -29,12 +29,12 @@ function mayBeInName({ text, price = '' }: PricedText): boolean {
 
 /** `splits` are those of the fragments that end in a bare number and have no other price. */
 function usesBarePrices(splits: PricedText[], fragments: Fragment[]): boolean {
-  const otherCount = fragments.filter(hasPrice).length;
+  const pricedCount = fragments.filter(hasPrice).length;
   const minCount = Math.max(MIN_PATTERN_COUNT, MIN_PATTERN_SHARE * fragments.length);
-  if (splits.length + otherCount < minCount) return false;
+  if (splits.length + pricedCount < minCount) return false;
   const certainCount = splits.filter((split) => !mayBeInName(split)).length;
-  // Whiskies end in ages on a page that prints its prices in another way.
-  if (otherCount >= splits.length && certainCount <= otherCount / 2) return false;
+  // If most prices have another form, the ambiguous bare numbers are ages.
+  if (pricedCount >= splits.length && certainCount <= pricedCount / 2) return false;
   return certainCount >= (splits.length > fragments.length / 2 ? 1 : MIN_PATTERN_COUNT);
 }
 
@@ -53,9 +53,9 @@ function splitSecondPrice(split: PricedText): PricedText {
 }
 
 function endsInPriceColumn(fragment: Fragment, neighbors: Fragment[]): boolean {
-  const endsLevel = (other: Fragment): boolean =>
-    Math.abs((other.figuresRight ?? other.right) - fragment.right) < fragment.height;
-  return computeShare(neighbors.filter(hasPrice), endsLevel) >= MIN_COLUMN_SHARE;
+  const sharesRightEdge = (other: Fragment): boolean =>
+    Math.abs(getOuterRight(other) - fragment.right) < fragment.height;
+  return computeShare(neighbors.filter(hasPrice), sharesRightEdge) >= MIN_COLUMN_SHARE;
 }
 
 /** A bare number is a price if the page prints prices that way, or if it is in a price column. */
@@ -89,11 +89,12 @@ function matchLeadingNumber({ text }: Fragment): { length: number; value: number
 function areBinNumbers(numbers: number[], lineCount: number): boolean {
   const distinctNumbers = new Set(numbers);
   if (distinctNumbers.size < MIN_PATTERN_COUNT) return false;
-  return (
-    numbers.some((value) => distinctNumbers.has(value + 1) && distinctNumbers.has(value + 2)) ||
-    numbers.length > lineCount / 2 ||
-    holdsForMost(numbers, (value) => value >= MIN_TYPICAL_BIN_NUMBER)
+  const hasSequence = numbers.some(
+    (value) => distinctNumbers.has(value + 1) && distinctNumbers.has(value + 2),
   );
+  const startMostLines = numbers.length > lineCount / 2;
+  const areMostlyHigh = holdsForMost(numbers, (value) => value >= MIN_TYPICAL_BIN_NUMBER);
+  return hasSequence || startMostLines || areMostlyHigh;
 }
 
 function splitBinNumbers(fragments: Fragment[]): Fragment[] {

@@ -9,7 +9,7 @@ const UNITS_BY_HEADER = new Map([
   ['ibu', ' IBU'],
   ['age', ' Year'],
 ]);
-/** "(ABV %)". */
+/** The length of the longest header with its punctuation: "(ABV %)". */
 const MAX_HEADER_LENGTH = 7;
 const BARE_NUMBER = /^[1-9]\d?(?:[.,]\d)?$/;
 

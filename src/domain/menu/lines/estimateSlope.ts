@@ -3,8 +3,11 @@ import { computeMedian, findMinimum } from '../arrays';
 import { getCenterX, type Box } from '../geometry/box';
 import { measureLetterWidth } from '../geometry/typography';
 
-/** Up to 8 degrees, in steps of about a quarter of a degree. */
-const SLOPE_MAGNITUDES = Array.from({ length: 36 }, (_, index) => index * 0.004);
+/** About a quarter of a degree. */
+const SLOPE_STEP = 0.004;
+/** Covers rotations of up to 8 degrees. */
+const SLOPE_COUNT = 36;
+const SLOPE_MAGNITUDES = Array.from({ length: SLOPE_COUNT }, (_, index) => index * SLOPE_STEP);
 const MIN_LINE_COUNT = 6;
 /** More lines than this do not improve the estimate. */
 const MAX_SAMPLE_SIZE = 200;
@@ -16,6 +19,9 @@ const MAX_LINE_VARIATION = 0.5;
 const UPRIGHT_PREFERENCE = 1.1;
 /** In letter widths. */
 const COINCIDENCE_TOLERANCE = 0.5;
+/**
+ * The share of a frame's height that its box keeps at any slope, so that the height is positive.
+ */
 const MIN_HEIGHT_SHARE = 0.1;
 
 /** A frame is upright even around tilted text, so the tilt adds `width × slope` to its height. */

@@ -6,6 +6,9 @@ import { splitPrice } from '../price';
 /** No printed line is longer. The limit bounds the cost of every later stage per line. */
 const MAX_LINE_LENGTH = 400;
 const MIN_SPACED_LETTER_COUNT = 3;
+const MIN_SPACED_LETTER_SHARE = 1 / 3;
+const SINGLE_CAPITAL = /^\p{Lu}$/u;
+const LOWERCASE_OR_DIGIT = /[\p{Ll}\d]/u;
 /** A price with a currency sign or two decimals, then the capitalized word after it. */
 const INNER_PRICE = /(?:[$£€]\d{1,4}(?:[.,]\d\d)?|\d ?€|\d[.,]\d\d) (?=(\p{Lu}\p{L}{1,20}))/gu;
 
@@ -13,14 +16,12 @@ function isUsable({ text, frame: { left, top, width, height } }: RecognizedLine)
   return text.trim() !== '' && Number.isFinite(left + top + width + height);
 }
 
-/** OCR returns a heading with wide letter spacing in pieces: "W HI T E". */
+/** True for a heading with wide letter spacing, which OCR returns in pieces: "C I DE R". */
 function isLetterSpaced(text: string): boolean {
   const pieces = text.split(' ');
-  const singleLetterCount = pieces.filter((piece) => /^\p{Lu}$/u.test(piece)).length;
-  return (
-    singleLetterCount >= Math.max(MIN_SPACED_LETTER_COUNT, pieces.length / 3) &&
-    !/[\p{Ll}\d]/u.test(text)
-  );
+  const singleLetterCount = pieces.filter((piece) => SINGLE_CAPITAL.test(piece)).length;
+  const minCount = Math.max(MIN_SPACED_LETTER_COUNT, MIN_SPACED_LETTER_SHARE * pieces.length);
+  return singleLetterCount >= minCount && !LOWERCASE_OR_DIGIT.test(text);
 }
 
 function cleanText(rawText: string): string {
@@ -41,7 +42,7 @@ function sliceLine({ text, frame }: RecognizedLine, start: number, end: number):
   };
 }
 
-/** Splits "Stout $7 Pilsner $6", which OCR returns when the gutter between columns is narrow. */
+/** Splits a line that OCR read across a narrow gutter after each price: "Stout $7 Pilsner $6". */
 function splitAfterInnerPrices(line: RecognizedLine): RecognizedLine[] {
   const ends = [...line.text.matchAll(INNER_PRICE)]
     .filter(([, nextWord = '']) => !isServing(nextWord) && nextWord !== 'ABV')

@@ -14,7 +14,7 @@ const MIN_SAMPLE_SIZE = 3;
 const MIN_DESCENDER_RATIO = 1.15;
 const MAX_DESCENDER_RATIO = 1.35;
 
-function measureProportion(lines: StraightLine[]): number | undefined {
+function measureLetterAspectRatio(lines: StraightLine[]): number | undefined {
   if (lines.length < MIN_SAMPLE_SIZE) return undefined;
   return computeMedian(lines.map((line) => line.height / line.letterWidth));
 }
@@ -25,8 +25,10 @@ function measureProportion(lines: StraightLine[]): number | undefined {
  */
 function trimDescenders(lines: StraightLine[]): StraightLine[] {
   const wordLines = lines.filter(({ text }) => WORD.test(text));
-  const withDescenders = measureProportion(wordLines.filter(({ text }) => DESCENDER.test(text)));
-  const withoutDescenders = measureProportion(
+  const withDescenders = measureLetterAspectRatio(
+    wordLines.filter(({ text }) => DESCENDER.test(text)),
+  );
+  const withoutDescenders = measureLetterAspectRatio(
     wordLines.filter(({ text }) => !DESCENDER.test(text)),
   );
   const ratio = withDescenders && withoutDescenders ? withDescenders / withoutDescenders : 1;

@@ -1,5 +1,6 @@
 import { joinFrames } from '../../recognizedPage';
 import { computeShare, holdsForMost, sliceWindow, splitWhere } from '../arrays';
+import { getOuterRight } from '../fragments/readFragments';
 import { measureVerticalOffset } from '../geometry/box';
 import { chainBaselines } from '../geometry/neighbors';
 import { isLarger } from '../geometry/typography';
@@ -11,7 +12,7 @@ export interface Row extends Cell {
 }
 
 /** What a table's column can hold besides names. A `note` is secondary to the cell on its left. */
-const COLUMN_KINDS = ['generic', 'dated', 'note'] as const;
+const COLUMN_KINDS = ['generic', 'vintageOrStrength', 'note'] as const;
 type ColumnKind = (typeof COLUMN_KINDS)[number];
 
 /** A cell, and the share of each kind of cell in its column. */
@@ -31,7 +32,7 @@ const COLUMN_WINDOW_RADIUS = 48;
 const MIN_KIND_CONTRAST = 0.4;
 /** A column with this fraction of the prices of the columns on its right has prices of its own. */
 const MIN_RELATIVE_PRICE_SHARE = 0.25;
-/** Low enough for a table whose rows have three lines and one price. */
+/** The share of priced cells in a table's last column. It allows for rows of three lines. */
 const MIN_PRICED_TABLE_SHARE = 0.25;
 /** In line heights. */
 const MAX_LEVEL_OFFSET = 0.3;
@@ -43,9 +44,7 @@ const MAX_TABLE_COLUMN_COUNT = 8;
 
 function sharesColumn(cell: Cell, other: Cell | undefined): boolean {
   return (
-    other !== undefined &&
-    cell.left < (other.figuresRight ?? other.right) &&
-    other.left < (cell.figuresRight ?? cell.right)
+    other !== undefined && cell.left < getOuterRight(other) && other.left < getOuterRight(cell)
   );
 }
 
@@ -75,14 +74,17 @@ function profileChain(
       level: computeShare(column, (other) => levelCells.has(other)),
       branded: computeShare(column, (other) => other.hasBrand),
       generic: computeShare(tableColumn, (other) => other.isGeneric),
-      dated: computeShare(tableColumn, (other) => other.isDated),
+      vintageOrStrength: computeShare(tableColumn, (other) => other.hasVintageOrStrength),
       note: computeShare(tableColumn, (other) => notes.has(other)),
     };
     return { cell, shares };
   });
 }
 
-/** Splits `chain` after a priced column, and between columns that are out of step or list brands. */
+/**
+ * Splits `chain` after a priced column, before a column that is not level with the previous one,
+ * and between two columns of brands.
+ */
 function splitBetweenLists(chain: ProfiledCell[]): ProfiledCell[][] {
   return splitWhere(chain, ({ cell, shares }, next, index) => {
     if (next.shares.level < MIN_LEVEL_SHARE) return true;
@@ -116,6 +118,12 @@ function countCellsPerRow(run: ProfiledCell[]): number {
   return isTable ? findPeriod(kinds) : 1;
 }
 
+function isHeaderRow(joinedCell: Cell, cells: Cell[]): boolean {
+  if (joinedCell.isGeneric) return cells.some((cell) => cell.isSectionTitle);
+  if (joinedCell.price || joinedCell.hasVintageOrStrength) return false;
+  return holdsForMost(cells, (cell) => cell.isSectionTitle);
+}
+
 function joinCells(cells: Cell[]): Row {
   const row = cells.reduce((joined, cell) => ({
     ...joined,
@@ -126,13 +134,28 @@ function joinCells(cells: Cell[]): Row {
     hasTerm: joined.hasTerm || cell.hasTerm,
     hasDrinkTerm: joined.hasDrinkTerm || cell.hasDrinkTerm,
     hasStrength: joined.hasStrength || cell.hasStrength,
-    isDated: joined.isDated || cell.isDated,
+    hasVintageOrStrength: joined.hasVintageOrStrength || cell.hasVintageOrStrength,
     isGeneric: joined.isGeneric && cell.isGeneric,
   }));
-  const isHeader = row.isGeneric
-    ? cells.some((cell) => cell.isSectionTitle)
-    : !row.price && !row.isDated && holdsForMost(cells, (cell) => cell.isSectionTitle);
-  return { ...row, cells, isSectionTitle: isHeader };
+  return { ...row, cells, isSectionTitle: isHeaderRow(row, cells) };
+}
+
+function splitIntoRows(run: ProfiledCell[]): Row[] {
+  const cellCount = countCellsPerRow(run);
+  const cells = run.map(({ cell }) => cell);
+  return splitWhere(cells, (_previous, _cell, index) => index % cellCount === 0).map(joinCells);
+}
+
+/** Returns the cells of `chains` for which `isRelated` holds with the cell on their left. */
+function findRelatedCells(
+  chains: Cell[][],
+  isRelated: (cell: Cell, leftCell: Cell) => boolean,
+): Set<Cell> {
+  return new Set(
+    chains.flatMap((chain) =>
+      chain.slice(1).filter((cell, index) => isRelated(cell, chain[index] ?? cell)),
+    ),
+  );
 }
 
 /**
@@ -142,22 +165,13 @@ function joinCells(cells: Cell[]): Row {
 export function buildRows(cells: Cell[]): Row[] {
   const chains = chainBaselines(cells);
   const cellIndexes = new Map<Cell | undefined, number>(cells.map((cell, index) => [cell, index]));
-  const findRelated = (isRelated: (cell: Cell, leftCell: Cell) => boolean): Set<Cell> =>
-    new Set(
-      chains.flatMap((chain) =>
-        chain.slice(1).filter((cell, index) => isRelated(cell, chain[index] ?? cell)),
-      ),
-    );
-  const relations = { notes: findRelated(isNote), levelCells: findRelated(isLevel) };
+  const relations = {
+    notes: findRelatedCells(chains, isNote),
+    levelCells: findRelatedCells(chains, isLevel),
+  };
   return chains.flatMap((chain) => {
     if (chain.length === 1) return joinCells(chain);
     const nearbyCells = sliceWindow(cells, cellIndexes.get(chain[0]) ?? 0, COLUMN_WINDOW_RADIUS);
-    return splitBetweenLists(profileChain(chain, nearbyCells, relations)).flatMap((run) => {
-      const cellCount = countCellsPerRow(run);
-      const runCells = run.map(({ cell }) => cell);
-      return splitWhere(runCells, (_previous, _cell, index) => index % cellCount === 0).map(
-        joinCells,
-      );
-    });
+    return splitBetweenLists(profileChain(chain, nearbyCells, relations)).flatMap(splitIntoRows);
   });
 }

@@ -15,32 +15,36 @@ export interface Cell extends Fragment, DescribedText {
   isField: boolean;
   hasStrength: boolean;
   /** Has a vintage or a strength, which a drink states once. */
-  isDated: boolean;
+  hasVintageOrStrength: boolean;
 }
 
 const MAX_LOWERCASE_SHARE = 0.7;
 const MIN_RUN_IN_COUNT = 3;
-/** "Alamos Malbec – rich, with notes of plum". */
+/** A name and a description, separated by a dash: "Kestrel Malbec – dark and plummy". */
 const NAME_BEFORE_DASH = /^(.*?) [-–—|] (.*)/;
-/** "Alamos Malbec is rich", "Alamos Malbec. Rich and plummy". */
+/** A capitalized name that starts its own description: "Kestrel Malbec is dark and plummy". */
 const RUN_IN_NAME = /^(\p{Lu}[^\s.,:]*(?: [\p{Lu}\d(&][^\s.,:]*(?:[.,]\d\S*)?){0,7})[.,:]? (.*)/u;
 const FIELD_LABEL = /^\p{L}{3,}(?: \p{L}+)?(?=: \p{L})/u;
 const BLEND_SHARE = /^(?:[2-9]\d|100) ?% ?\p{L}/u;
+const WORD = /\p{L}{3}/u;
 
-/** Splits `line` by the two groups of `form`, if they read as a name and a description. */
+/** Splits `line` by the two groups of `pattern`, if they read as a name and a description. */
 function splitDescription(
   line: string,
-  form: RegExp,
+  pattern: RegExp,
   isPageCased: boolean,
 ): DescribedText | undefined {
-  const [, text = '', description = ''] = form.exec(line) ?? [];
-  if (!/\p{L}{3}/u.test(text) || (isPageCased && startsInLowercase(text))) return undefined;
+  const [, text = '', description = ''] = pattern.exec(line) ?? [];
+  if (!WORD.test(text) || (isPageCased && startsInLowercase(text))) return undefined;
   const wording = analyzeWording(text, isPageCased);
   const isDescribed = !wording.isProse && analyzeWording(description, isPageCased).isProse;
   return isDescribed ? { ...wording, text, description } : undefined;
 }
 
-/** A sentence starts with a capital too, so only a page with few other names has run-in ones. */
+/**
+ * Splits each line that matches `RUN_IN_NAME`. Ordinary sentences match too, so this applies only
+ * if the matches are at least as many as the names on lines of their own.
+ */
 function splitRunInNames<T extends DescribedText>(lines: T[]): T[] {
   const isName = ({ isProse, isGeneric, text }: DescribedText): boolean =>
     !isProse && !isGeneric && !startsInLowercase(text);
@@ -52,7 +56,10 @@ function splitRunInNames<T extends DescribedText>(lines: T[]): T[] {
   return lines.map((line, index) => ({ ...line, ...splits[index] }));
 }
 
-/** A field's label recurs with each drink, unlike the producer in "Shipyard: Export". */
+/**
+ * Returns whether each of `texts` is a field. A label before a colon marks a field if it is generic
+ * or recurs down the page; otherwise it may be a producer: "Harbor: Export".
+ */
 function findFields(texts: string[]): boolean[] {
   const labels = texts.map((text) => FIELD_LABEL.exec(text)?.[0]);
   const lastIndexes = new Map(labels.map((label, index) => [label, index]));
@@ -78,7 +85,7 @@ export function describeCells(fragments: Fragment[]): Cell[] {
   const fields = findFields(lines.map(({ text }) => text));
   return splitRunInNames(lines).map((line, index) => {
     const hasStrength = Boolean(line.strength ?? findStrength(line.text));
-    const isDated = hasStrength || Boolean(line.vintage ?? findVintage(line.text));
-    return { ...line, isField: fields[index] === true, hasStrength, isDated };
+    const hasVintageOrStrength = hasStrength || Boolean(line.vintage ?? findVintage(line.text));
+    return { ...line, isField: fields[index] === true, hasStrength, hasVintageOrStrength };
   });
 }

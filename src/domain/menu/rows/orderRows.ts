@@ -59,7 +59,7 @@ function areHeadingsOf(rows: Row[], otherRows: Row[]): boolean {
 }
 
 /** Sorts each of `headings` before the row that it stands beside. */
-function raiseHeadings(rows: Row[], headings: Row[]): Row[] {
+function sortHeadingsFirst(rows: Row[], headings: Row[]): Row[] {
   const headingSet = new Set(headings);
   const getY = (row: Row): number => row.centerY - (headingSet.has(row) ? row.height : 0);
   return [...rows].sort((first, second) => getY(first) - getY(second));
@@ -78,16 +78,16 @@ function sortByColumn(rows: Row[], depth: number): Row[] {
     if (!band.some((row) => pairedRows.has(row))) return band;
     const leftRows = band.filter((row) => getCenterX(row) < gutter);
     const rightRows = band.filter((row) => getCenterX(row) >= gutter);
-    if (areHeadingsOf(leftRows, rightRows)) return raiseHeadings(band, leftRows);
+    if (areHeadingsOf(leftRows, rightRows)) return sortHeadingsFirst(band, leftRows);
     if (areHeadingsOf(rightRows, leftRows)) return band;
     return [...sortByColumn(leftRows, depth + 1), ...sortByColumn(rightRows, depth + 1)];
   });
 }
 
 function measurePitch(upper: Row | undefined, lower: Row | undefined): number {
-  return upper && lower && lower.centerY > upper.centerY && !sharesBaseline(upper, lower)
-    ? lower.centerY - upper.centerY
-    : Infinity;
+  if (!upper || !lower) return Infinity;
+  const isSameColumn = lower.centerY > upper.centerY && !sharesBaseline(upper, lower);
+  return isSameColumn ? lower.centerY - upper.centerY : Infinity;
 }
 
 /** Puts `rows` in reading order: each column from top to bottom, and columns from left to right. */

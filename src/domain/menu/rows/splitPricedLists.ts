@@ -1,5 +1,4 @@
-import { hasPrice } from '../blocks/rowPatterns';
-import { splitBarePrice, type PricedText } from '../price';
+import { hasPrice, splitBarePrice, type PricedText } from '../price';
 import { analyzeWording } from '../wording/analyzeWording';
 import type { OrderedRow } from './orderRows';
 
@@ -21,7 +20,9 @@ function createItemRow(row: OrderedRow, item: PricedText, index: number): Ordere
   return { ...cell, cells: [cell], pitchAbove: index === 0 ? row.pitchAbove : Infinity };
 }
 
-/** Splits "Fords 10 · Plymouth 11 · Roku 12" into a row per drink. */
+/**
+ * Splits a row of several priced names into a row per drink: "Fords 10 · Plymouth 11 · Roku 12".
+ */
 export function splitPricedLists(rows: OrderedRow[]): OrderedRow[] {
   if (!rows.some((row) => readItems(row).length >= MIN_ITEM_COUNT)) return rows;
   return rows.flatMap((row) => {

@@ -45,36 +45,43 @@ function stackFragments({ texts, figures }: PageFragments): ShelfLabel[] {
   return [...new Set(labels.values())];
 }
 
+/** True for a generic heading above several names. */
+function isHeadedList(first: Fragment, others: Fragment[]): boolean {
+  const isGeneric = ({ text }: Fragment): boolean => analyzeWording(text).isGeneric;
+  return isGeneric(first) && others.length > 1 && !others.some(isGeneric);
+}
+
+function hasVaryingSizes(lines: Fragment[]): boolean {
+  const sizeCount = lines.filter(
+    (line, index) => !lines.slice(0, index).some((other) => haveSameSize(line, other)),
+  ).length;
+  return sizeCount > lines.length / 2;
+}
+
+function haveSameCenter(first: Fragment, second: Fragment): boolean {
+  return Math.abs(getCenterX(first) - getCenterX(second)) < Math.max(first.height, second.height);
+}
+
 /** A label is centered and changes size from line to line; a list repeats one size. */
 function isBottleLabel({ texts }: ShelfLabel): boolean {
   const [first, ...others] = texts;
-  if (!first || others.length === 0) return false;
-  const isHeadedList =
-    analyzeWording(first.text).isGeneric &&
-    others.length > 1 &&
-    others.every((line) => !analyzeWording(line.text).isGeneric);
-  const sizeCount = texts.filter(
-    (line, index) => !texts.slice(0, index).some((other) => haveSameSize(line, other)),
-  ).length;
-  return (
-    !isHeadedList &&
-    sizeCount > texts.length / 2 &&
-    others.every(
-      (line) =>
-        Math.abs(getCenterX(line) - getCenterX(first)) < Math.max(first.height, line.height),
-    )
-  );
+  if (!first || others.length === 0 || isHeadedList(first, others)) return false;
+  return hasVaryingSizes(texts) && others.every((line) => haveSameCenter(first, line));
 }
 
 function countPrices({ texts, figures }: ShelfLabel): number {
   return [...texts, ...figures].filter(({ price }) => price).length;
 }
 
+function isList(label: ShelfLabel): boolean {
+  return label.texts.length > MAX_LABEL_LINE_COUNT || countPrices(label) > MAX_TAG_PRICE_COUNT;
+}
+
 function startsWithSectionTitle({ texts: [first] }: ShelfLabel): boolean {
   return first !== undefined && analyzeWording(first.text).isSectionTitle;
 }
 
-/** A shop's sign stands apart from the bottles, where a menu's title starts a list. */
+/** True for a section title with no text under it, which is a shop's sign and not a menu's. */
 function isSign(label: ShelfLabel): boolean {
   return label.texts.length === 1 && startsWithSectionTitle(label);
 }
@@ -110,8 +117,6 @@ export function findShelfLabels(fragments: PageFragments): ShelfLabel[] | undefi
   );
   if (shortLineShare < MIN_SHORT_LINE_SHARE) return undefined;
   const labels = stackFragments(fragments).filter((label) => !isSign(label));
-  const isList = (label: ShelfLabel): boolean =>
-    label.texts.length > MAX_LABEL_LINE_COUNT || countPrices(label) > MAX_TAG_PRICE_COUNT;
   if (labels.some(isList) || labels.some(startsWithSectionTitle)) return undefined;
 
   const rows = sortIntoRows(labels);

@@ -46,10 +46,10 @@ function isSameToken(first: string, second = ''): boolean {
 
 /** A price tag often leaves out the vintage, but two different vintages are two products. */
 function isSameProduct(first: Product, second: Product): boolean {
+  if (first.vintage && second.vintage && first.vintage !== second.vintage) return false;
   return (
     first.tokens.length === second.tokens.length &&
-    first.tokens.every((token, index) => isSameToken(token, second.tokens[index])) &&
-    (!first.vintage || !second.vintage || first.vintage === second.vintage)
+    first.tokens.every((token, index) => isSameToken(token, second.tokens[index]))
   );
 }
 
@@ -70,15 +70,15 @@ function mergeRepeats(entries: MenuEntry[]): MenuEntry[] {
   return products.map(({ entry }) => entry);
 }
 
+function isDirectlyBelow(tag: Frame, label: Frame): boolean {
+  const maxTop = label.top + MAX_TAG_DISTANCE * Math.max(label.height, label.width);
+  const sharesColumn = tag.left < label.left + label.width && label.left < tag.left + tag.width;
+  return sharesColumn && tag.top > label.top && tag.top < maxTop;
+}
+
 /** Returns the price of the nearest tag under `frame`, for tags that have nothing but a price. */
 function findPriceBelow(frame: Frame, priceTags: ShelfLabel[]): string | undefined {
-  const tagsBelow = priceTags.filter(
-    (tag) =>
-      tag.frame.top > frame.top &&
-      tag.frame.top < frame.top + MAX_TAG_DISTANCE * Math.max(frame.height, frame.width) &&
-      tag.frame.left < frame.left + frame.width &&
-      frame.left < tag.frame.left + tag.frame.width,
-  );
+  const tagsBelow = priceTags.filter((tag) => isDirectlyBelow(tag.frame, frame));
   const tag = findMinimum(tagsBelow, (candidate) => candidate.frame.top);
   return tag && findPrice(tag);
 }

@@ -11,7 +11,7 @@ import {
   SECTION_WORDS,
   TASTING_WORDS,
 } from './menuWords';
-import { listsFlavors, readsAsProse } from './prose';
+import { isSentence, listsFlavors } from './prose';
 
 /** What a line's words say about its role, apart from where it stands on the page. */
 export interface Wording {
@@ -63,6 +63,16 @@ function isNameToken(token: string): boolean {
   return token.length >= MIN_NAME_TOKEN_LENGTH && !/^\d/.test(token) && !isStructural;
 }
 
+function hasOffTopicWording(text: string, nameTokens: string[]): boolean {
+  return (
+    countTokens(nameTokens, OFF_TOPIC_WORDS) > nameTokens.length / 2 || ALCOHOL_FREE.test(text)
+  );
+}
+
+function hasNoticeWording(text: string, tokens: string[]): boolean {
+  return countTokens(tokens, NOTICE_WORDS) > 0 || NOTICE_FORMS.some((form) => form.test(text));
+}
+
 /** `isPageCased` is false on a page set in lowercase, where case says nothing about a line. */
 export function analyzeWording(text: string, isPageCased = true): Wording {
   const tokens = tokenizeText(text);
@@ -75,7 +85,6 @@ export function analyzeWording(text: string, isPageCased = true): Wording {
   const nameTokens = ownTokens.filter(isNameToken);
   const isGeneric = nameTokens.length === 0;
   const hasSectionWord = tokens.some((token) => SECTION_WORDS.has(token));
-  const offTopicCount = countTokens(nameTokens, OFF_TOPIC_WORDS);
   const hasDrinkTerm = matches.some(({ term }) => isDrinkTerm(term));
 
   return {
@@ -86,14 +95,11 @@ export function analyzeWording(text: string, isPageCased = true): Wording {
     hasGrape: matches.some(({ term }) => term.kind === 'grape'),
     isGeneric: isGeneric && (matches.length > 0 || hasSectionWord),
     isSectionTitle: hasSectionWord && nameTokens.every((token) => TASTING_WORDS.has(token)),
-    isOffTopic:
-      matches.length === 0 && (offTopicCount > nameTokens.length / 2 || ALCOHOL_FREE.test(text)),
-    hasOffTopicWord: offTopicCount > 0,
-    isNotice:
-      !hasDrinkTerm &&
-      (countTokens(tokens, NOTICE_WORDS) > 0 || NOTICE_FORMS.some((form) => form.test(text))),
+    isOffTopic: matches.length === 0 && hasOffTopicWording(text, nameTokens),
+    hasOffTopicWord: countTokens(nameTokens, OFF_TOPIC_WORDS) > 0,
+    isNotice: !hasDrinkTerm && hasNoticeWording(text, tokens),
     isProse:
-      (!isGeneric && readsAsProse(text, ownTokens, isPageCased)) ||
+      (!isGeneric && isSentence(text, ownTokens, isPageCased)) ||
       (!hasDrinkTerm && listsFlavors(nameTokens)),
   };
 }

@@ -1,11 +1,8 @@
 /** The words of a menu's structure, folded as by `tokenizeText`. Drinks are in the dictionary. */
-
-function parseWords(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/));
-}
+import { parseWordSet } from '../../dictionary/parseWordSet';
 
 /** Words that title a section or a table's column. */
-export const SECTION_WORDS = parseWords(`
+export const SECTION_WORDS = parseWordSet(`
   menu list selection selections specials featured cellar other drinks beverages cocktails
   wine wines reds whites beer beers ales lagers spirits local domestic domestics import imports
   imported international varietals blends aperitifs digestifs liqueurs flights shots rotating pouring currently
@@ -21,7 +18,7 @@ export const SECTION_WORDS = parseWords(`
 `);
 
 /** Words for what the journal has no category for: hot drinks, soft drinks and food. */
-export const OFF_TOPIC_WORDS = parseWords(`
+export const OFF_TOPIC_WORDS = parseWordSet(`
   coffee coffees espresso expresso americano cappuccino latte macchiato mocha cortado ristretto
   decaf tea teas chai matcha chamomile peppermint rooibos earl infusion infusions hot
   soft softs soda sodas juice juices water waters mineral minerals smoothie smoothies milkshake
@@ -47,7 +44,7 @@ export const OFF_TOPIC_WORDS = parseWords(`
 `);
 
 /** Words of the small print: charges, taxes, allergens and contact details. */
-export const NOTICE_WORDS = parseWords(`
+export const NOTICE_WORDS = parseWordSet(`
   corkage gratuity surcharge discretionary vat tax taxes prices allergies allergy allergens please
   responsibly availability wifi www instagram facebook untappd tel reservations privacy newsletter
   certificates
@@ -56,25 +53,25 @@ export const NOTICE_WORDS = parseWords(`
 `);
 
 /** Words that label a fact about a drink: "Grapes: Merlot". */
-export const FIELD_WORDS = parseWords(`
+export const FIELD_WORDS = parseWordSet(`
   grape grapes variety varietal vintage alc alcohol vol ibu
   cepage cepages millesime uva uvas variedad vitigno vitigni uve uvaggio annata rebsorte jahrgang
 `);
 
 /** Words that join others, in the languages of `SECTION_WORDS`. */
-export const CONNECTIVES = parseWords(`
+export const CONNECTIVES = parseWordSet(`
   and by from in of on or our the with au de des du en et la le les nos notre
   al con da dei del della di el il las los por und van vom von
 `);
 
 /** Words that sentences need and names rarely have. */
-export const SENTENCE_WORDS = parseWords(`
+export const SENTENCE_WORDS = parseWordSet(`
   a an and are as at but for from has is it its notes of on our that the this to we which with you
   your avec aux une con una che auf ein eine einem einer ist mit nach und een met
 `);
 
 /** Words of tasting notes. They identify one where capitals or lowercase do not. */
-export const TASTING_WORDS = parseWords(`
+export const TASTING_WORDS = parseWordSet(`
   acidity aroma aromas aromatic balanced bodied body bold bright clean complex creamy crisp delicate
   dry earthy easy elegant finish flavor flavors flavour flavours floral fresh fruity full hint hints
   intense juicy light lingering long malty medium mellow minerality nose palate refreshing rich
