@@ -1,5 +1,5 @@
 import { computeShare, sliceWindow, splitWhere } from '../arrays';
-import { haveSameTypography, isMuchLarger } from '../geometry/typography';
+import { haveSameTypography } from '../geometry/typography';
 import { hasPrice } from '../price';
 import type { OrderedRow } from '../rows/orderRows';
 import { getRowContext, isHeadingByWording, isOpenerByLayout } from './openers';
@@ -52,18 +52,11 @@ function headsNextOpener(opener: OrderedRow, index: number, sections: Section[])
   return findPeers(opener, index, sections).length <= findPeers(next, index, sections).length;
 }
 
-/** True if only unpriced prose separates the opener from a much smaller `nextOpener`. */
-function hasIntroduction({ opener, followers }: Section, nextOpener?: OrderedRow): boolean {
-  if (!nextOpener || !isMuchLarger(opener, nextOpener)) return false;
-  return followers.every((row) => row.isProse && !hasPrice(row));
-}
-
 function isHeading(section: Section, index: number, sections: Section[]): boolean {
   const { opener, followers } = section;
   const [firstFollower] = followers;
   if (opener.hasVintageOrStrength) return false;
   if (!firstFollower) return opener.isGeneric || headsNextOpener(opener, index, sections);
-  if (hasIntroduction(section, sections[index + 1]?.opener)) return true;
   if (firstFollower.hasMarker || opener.isOffTopic) return true;
   if (opener.isGeneric && followers.filter(hasPrice).length > 1) return true;
   const peers = findPeers(opener, index, sections).filter((peer) => peer.followers.length > 0);

@@ -1,10 +1,9 @@
 /** An opener is a row that leads the rows below it, as their heading or as their drink's name. */
-import { computeMedian, holdsForMost, splitWhere } from '../arrays';
+import { computeMedian, holdsForMost } from '../arrays';
 import { areAligned } from '../geometry/box';
 import { haveSameTypography, isLarger, isMoreProminent } from '../geometry/typography';
 import { hasPrice } from '../price';
 import type { OrderedRow } from '../rows/orderRows';
-import { endsInConnective } from '../wording/analyzeWording';
 import {
   findNearbyRows,
   isBroadTerm,
@@ -25,8 +24,6 @@ interface RowContext {
   nearbyRows: OrderedRow[];
 }
 
-const MIN_FLIGHT_SIZE = 3;
-
 export function getRowContext(row: OrderedRow, index: number, rows: OrderedRow[]): RowContext {
   return {
     row,
@@ -41,26 +38,11 @@ function isUnpricedName(row: OrderedRow | undefined): boolean {
   return row !== undefined && !hasPrice(row) && !row.isProse && !row.isGeneric;
 }
 
-/** True if several unpriced drinks in smaller type follow the row, as in a tasting flight. */
-function headsFlight({ row, nearbyRows }: RowContext, next: OrderedRow): boolean {
-  const [followers = []] = splitWhere(
-    nearbyRows.slice(nearbyRows.indexOf(next)),
-    (_previous, other) => hasPrice(other) || !isLarger(row, other),
-  );
-  const drinks = followers
-    .filter(isUnpricedName)
-    .filter((other) => other.hasDrinkTerm && !endsInConnective(other.text))
-    .filter((other) => haveSameTypography(other, next));
-  return drinks.length >= MIN_FLIGHT_SIZE;
-}
-
-/** True for a title with one price for the drinks under it: "Cans $4", or a tasting flight. */
-function headsUnpricedDrinks(context: RowContext): boolean {
-  const { row, next, afterNext } = context;
-  if (!next || !isUnpricedName(next)) return false;
-  const headsBrands = row.isGeneric && next.hasBrand && afterNext?.hasBrand;
-  if (row.isSectionTitle || headsBrands) return isUnpricedName(afterNext);
-  return headsFlight(context, next);
+/** True for a title with one price for the drinks under it: "Cans $4". */
+function headsUnpricedDrinks({ row, next, afterNext }: RowContext): boolean {
+  if (!isUnpricedName(next) || !isUnpricedName(afterNext)) return false;
+  const headsBrands = row.isGeneric && [next, afterNext].every((other) => other?.hasBrand);
+  return row.isSectionTitle || headsBrands;
 }
 
 /** True for a broad term above a specific one, which is the drink: "Red" above "Merlot". */

@@ -13,8 +13,6 @@ const MAX_NAME_CELL_COUNT = 2;
 const MIN_GENERIC_SHARE = 0.3;
 /** Two percentages, as in a list of grapes: "80% Merlot, 20% Cabernet Franc". */
 const BLEND = /%[^%]*%/;
-/** Two successive letters outside the Latin blocks of Unicode. */
-const NON_LATIN_WORD = /(?:(?![A-\u024f\u1e00-\u1eff])\p{L}){2}/u;
 
 function isOrigin({ isGeneric, hasTerm, hasGrape, hasStyle }: Row): boolean {
   return isGeneric && hasTerm && !hasGrape && !hasStyle;
@@ -34,21 +32,11 @@ function isProducerAboveName(firstRow: Row, secondRow: Row): boolean {
   return !firstRow.hasTerm && namesWine(secondRow) && !secondRow.text.endsWith('.');
 }
 
-/** A bilingual list repeats the name in Latin letters, as the label prints it. */
-function isTransliteration(firstRow: Row, secondRow: Row): boolean {
-  return (
-    NON_LATIN_WORD.test(firstRow.text) &&
-    !NON_LATIN_WORD.test(secondRow.text) &&
-    !secondRow.isGeneric
-  );
-}
-
 function selectNameRows(block: Block, leadsWithTypes: boolean): Row[] {
   const [firstRow, secondRow, thirdRow] = block.rows;
   if (!secondRow || firstRow.description || secondRow.isProse || BLEND.test(secondRow.text)) {
     return [firstRow];
   }
-  if (isTransliteration(firstRow, secondRow)) return [secondRow];
   const startsWithType =
     firstRow.isGeneric || (leadsWithTypes && firstRow.hasTerm && !firstRow.hasVintageOrStrength);
   const takesTwoRows =

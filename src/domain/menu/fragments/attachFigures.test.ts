@@ -91,10 +91,6 @@ test('a strength column is detail', () => {
   expect(parseEntries(lines)).toMatchObject([{ text: 'Harbor Pils', detail: '4.8%', price: '7' }]);
 });
 
-test('a misread decimal point is repaired', () => {
-  expect(parseTextsAndPrices(buildColumn(['Viña Alta\t32:00']))).toEqual([['Viña Alta', '32.00']]);
-});
-
 test('a serving size beside a heading is not its price', () => {
   const lines = buildColumn([buildHeadingRow('Easy Going\t14 cl'), 'Viña Alta\t5', 'Casa Lume\t6']);
 

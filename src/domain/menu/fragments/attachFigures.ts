@@ -123,13 +123,8 @@ function addLeadingFigure(text: Fragment, figure: Fragment): Fragment {
   };
 }
 
-/** Undoes OCR's usual misreadings of a price's punctuation: "68:00", "50,00." */
-function repairDigits(text: string): string {
-  return text.replace(/^\W?(\d{1,4})[.,:/\\](\d\d)\W?$/, '$1.$2');
-}
-
 function addTrailingFigure(text: Fragment, figure: Fragment): Fragment {
-  const prices = [text.price, figure.price ?? splitBarePrice(repairDigits(figure.text)).price];
+  const prices = [text.price, figure.price ?? splitBarePrice(figure.text).price];
   return {
     ...text,
     price: prices.filter(Boolean).join(' / ') || undefined,
