@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../src/ui/Button';
 import { Card } from '../../src/ui/Card';
 import { Text } from '../../src/ui/Text';
@@ -20,11 +20,21 @@ interface DialogViewProps {
 export function DialogView({ dialog, onClose }: DialogViewProps): ReactElement {
   const colors = useColors();
   const [text, setText] = useState(dialog.initialText);
+
+  function selectButton(index: number): void {
+    onClose();
+    dialog.buttons[index]?.onSelect?.(text ?? '');
+  }
+
   return (
     <View style={[StyleSheet.absoluteFill, styles.scrim]}>
       <Card role="alertdialog" aria-label={dialog.title} style={styles.dialog}>
-        {dialog.title && <Text variant="bodyStrong">{dialog.title}</Text>}
-        {dialog.message && <Text variant="callout">{dialog.message}</Text>}
+        {dialog.title && (
+          <View style={styles.heading}>
+            <Text variant="bodyStrong">{dialog.title}</Text>
+            {dialog.message && <Text variant="callout">{dialog.message}</Text>}
+          </View>
+        )}
         {dialog.content}
         {text !== undefined && (
           <TextInput
@@ -32,22 +42,22 @@ export function DialogView({ dialog, onClose }: DialogViewProps): ReactElement {
             autoFocus
             value={text}
             onChangeText={setText}
+            onSubmitEditing={() => selectButton(0)}
             style={[styles.input, { backgroundColor: colors.background }]}
           />
         )}
-        {dialog.buttons.map(({ label, isDestructive, onSelect }, index) => (
-          <Button
-            key={index}
-            label={label}
-            size="small"
-            variant={isDestructive ? 'danger' : 'plain'}
-            style={{ backgroundColor: colors.fill }}
-            onPress={() => {
-              onClose();
-              onSelect?.(text ?? '');
-            }}
-          />
-        ))}
+        <ScrollView contentContainerStyle={styles.buttons}>
+          {dialog.buttons.map(({ label, isDestructive }, index) => (
+            <Button
+              key={index}
+              label={label}
+              size="small"
+              variant={isDestructive ? 'danger' : 'plain'}
+              style={[styles.button, { backgroundColor: colors.fill }]}
+              onPress={() => selectButton(index)}
+            />
+          ))}
+        </ScrollView>
       </Card>
     </View>
   );
@@ -55,6 +65,9 @@ export function DialogView({ dialog, onClose }: DialogViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   scrim: { justifyContent: 'center', padding: 44, backgroundColor: 'rgba(0, 0, 0, 0.45)' },
-  dialog: { gap: 8, padding: 20, borderRadius: 30 },
+  dialog: { flexShrink: 1, gap: 16, borderRadius: 32 },
+  heading: { gap: 6, paddingHorizontal: 8, paddingTop: 6 },
   input: { paddingHorizontal: 16, borderRadius: 22 },
+  buttons: { gap: 8 },
+  button: { paddingHorizontal: 16 },
 });

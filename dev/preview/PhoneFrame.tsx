@@ -11,11 +11,16 @@ const MAX_PHONE_WIDTH = 500;
 /** Up to this height the phone is an iPhone SE, which has no home indicator. */
 const MAX_SMALL_PHONE_HEIGHT = 667;
 
-/** Makes text fields and scroll views look as they do on iOS. */
+/**
+ * Makes text fields, icons and scroll views behave as they do on iOS. A covered screen keeps its
+ * layout there; under `display: none`, a list measures its rows as 0 high and mounts all of them.
+ */
 const BROWSER_RESET = `
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
+  svg { flex-shrink: 0; }
   * { scrollbar-width: none; }
+  div[style*="display: none"] { display: flex !important; visibility: hidden; }
 `;
 
 function usePhoneMetrics(): Metrics & { isFramed: boolean } {
@@ -42,7 +47,7 @@ export function PhoneSafeAreaProvider({ children }: PropsWithChildren): ReactEle
 
 /** Fills a narrow window, and shows the app at phone size in a wide one. */
 export function PhoneFrame({ children }: PropsWithChildren): ReactElement {
-  const { frame, isFramed } = usePhoneMetrics();
+  const { frame, insets, isFramed } = usePhoneMetrics();
   return (
     <View style={styles.page}>
       <style>{BROWSER_RESET}</style>
@@ -54,6 +59,7 @@ export function PhoneFrame({ children }: PropsWithChildren): ReactElement {
         ]}
       >
         {children}
+        {insets.bottom > 0 && <View style={styles.dynamicIsland} />}
       </View>
     </View>
   );
@@ -62,5 +68,15 @@ export function PhoneFrame({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   page: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: '#DDD5CB' },
   phone: { overflow: 'hidden' },
+  dynamicIsland: {
+    position: 'absolute',
+    top: 11,
+    alignSelf: 'center',
+    width: 124,
+    height: 36,
+    borderRadius: 18,
+    backgroundColor: '#000000',
+    pointerEvents: 'none',
+  },
   framed: { borderRadius: 44, boxShadow: '0 12px 48px rgba(0, 0, 0, 0.25)' },
 });

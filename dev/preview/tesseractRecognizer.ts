@@ -1,4 +1,4 @@
-import { createWorker, PSM, type Line } from 'tesseract.js';
+import { createWorker, PSM, type Line, type Worker } from 'tesseract.js';
 import { joinFrames, type RecognizedLine } from '../../src/domain/recognizedPage';
 import type { FileSystem } from '../../src/services/fileSystem';
 import type { TextRecognizer } from '../../src/services/textRecognizer';
@@ -35,26 +35,26 @@ function splitAtGaps(line: Line): RecognizedLine[] {
   return runs;
 }
 
+async function startWorker(): Promise<Worker> {
+  const worker = await createWorker('eng', undefined, WORKER_OPTIONS);
+  await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT, user_defined_dpi: '300' });
+  return worker;
+}
+
 export function createTesseractRecognizer(fileSystem: FileSystem): TextRecognizer {
+  // The worker loads with the page, so that a scan works offline as it does on the phone.
+  const pendingWorker = startWorker();
   return {
     async recognizeText(uri) {
       const blob = await readBlob(fileSystem, uri);
       const { width, height } = await createImageBitmap(blob);
-      const worker = await createWorker('eng', undefined, WORKER_OPTIONS);
-      try {
-        await worker.setParameters({
-          tessedit_pageseg_mode: PSM.SPARSE_TEXT,
-          user_defined_dpi: '300',
-        });
-        const { data } = await worker.recognize(blob, {}, { blocks: true });
-        const lines = (data.blocks ?? [])
-          .flatMap((block) => block.paragraphs)
-          .flatMap((paragraph) => paragraph.lines)
-          .flatMap(splitAtGaps);
-        return { width, height, lines };
-      } finally {
-        await worker.terminate();
-      }
+      const worker = await pendingWorker;
+      const { data } = await worker.recognize(blob, {}, { blocks: true });
+      const lines = (data.blocks ?? [])
+        .flatMap((block) => block.paragraphs)
+        .flatMap((paragraph) => paragraph.lines)
+        .flatMap(splitAtGaps);
+      return { width, height, lines };
     },
   };
 }
