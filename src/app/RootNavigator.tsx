@@ -7,8 +7,8 @@ import { RestoreJournalScreen } from '../features/backup/RestoreJournalScreen';
 import { CaptureScreen } from '../features/capture/CaptureScreen';
 import { ImportFileScreen } from '../features/import/ImportFileScreen';
 import { ImportGuideScreen } from '../features/import/ImportGuideScreen';
-import { FeatureMomentsScreen } from '../features/journal/FeatureMomentsScreen';
 import { FiltersScreen } from '../features/journal/FiltersScreen';
+import { RelatedMomentsScreen } from '../features/journal/RelatedMomentsScreen';
 import { MomentDetailScreen } from '../features/moment/MomentDetailScreen';
 import { PhotoViewerScreen } from '../features/moment/PhotoViewerScreen';
 import { ScanResultsScreen } from '../features/scan/ScanResultsScreen';
@@ -30,7 +30,7 @@ export function RootNavigator(): ReactElement {
         // From iOS 26, the back swipe can start anywhere, and would take a drag on the stars.
         options={{ fullScreenGestureEnabled: false }}
       />
-      <Stack.Screen name="FeatureMoments" component={FeatureMomentsScreen} />
+      <Stack.Screen name="RelatedMoments" component={RelatedMomentsScreen} />
       <Stack.Screen name="ScanReview" component={ScanReviewScreen} />
       <Stack.Screen name="ScanResults" component={ScanResultsScreen} />
       <Stack.Screen name="TagsAndPeople" component={TagsAndPeopleScreen} />

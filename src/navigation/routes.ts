@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Drink } from '../domain/drink';
-import type { FilterCriteria } from '../domain/filterPreset';
+import type { FilterCriteria, Filters } from '../domain/filterPreset';
 import type { PickedDocument } from '../services/documentPicker';
 
 export type TabParamList = {
@@ -20,14 +20,21 @@ export interface CaptureParams {
   prefill?: Drink & { price?: string };
 }
 
+/** Selects the moments of one category, person, tag, grape, style or region. */
+export interface RelatedMomentsParams {
+  title: string;
+  /** A feature of the taste profile. */
+  featureKey?: string;
+  filters?: Partial<Filters>;
+}
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Capture: CaptureParams | undefined;
   Filters: { criteria: FilterCriteria };
   MomentDetail: { momentId: string };
   PhotoViewer: { momentId: string; photoIndex: number };
-  /** The moments that have one grape, style, region or tag of the taste profile. */
-  FeatureMoments: { featureKey: string; title: string };
+  RelatedMoments: RelatedMomentsParams;
   ScanReview: { scanId: string };
   ScanResults: { scanId: string };
   TagsAndPeople: undefined;

@@ -23,7 +23,7 @@ interface ChipProps {
   trailingIcon?: LucideIcon;
 }
 
-export function Chip({
+function Chip({
   label,
   tone = 'surface',
   icon: Icon,

@@ -7,7 +7,7 @@ import { useToday } from '../services/useToday';
 import { RowGroup } from './Card';
 import { DrinkThumbnail } from './DrinkThumbnail';
 import { formatShortDate } from './format/formatDate';
-import { describeRating, joinParts } from './format/formatText';
+import { describeRating } from './format/formatText';
 import { layout } from './layout';
 import { RatingStars } from './RatingStars';
 import { FormSection } from './Section';
@@ -35,15 +35,17 @@ export function LatestMoments({ title, moments }: LatestMomentsProps): ReactElem
               <Text variant="drinkName" numberOfLines={1}>
                 {formatDrinkTitle(moment)}
               </Text>
-              <Text variant="callout" color="textSecondary" numberOfLines={1}>
-                {joinParts([formatShortDate(moment, today), moment.producer])}
-              </Text>
-            </View>
-            {moment.rating !== undefined && (
-              <View accessibilityLabel={describeRating(moment.rating)}>
-                <RatingStars rating={moment.rating} />
+              <View style={layout.row}>
+                <Text variant="callout" color="textSecondary" numberOfLines={1} style={layout.fill}>
+                  {formatShortDate(moment, today)}
+                </Text>
+                {moment.rating !== undefined && (
+                  <View accessibilityLabel={describeRating(moment.rating)}>
+                    <RatingStars rating={moment.rating} />
+                  </View>
+                )}
               </View>
-            )}
+            </View>
           </View>
         ))}
       </RowGroup>

@@ -30,7 +30,7 @@ export function PhotoImage({
         <CloudDownload color={colors.textSecondary} size={hasCaption ? 36 : 24} strokeWidth={1.5} />
         {hasCaption && (
           <Text variant="callout" color="textSecondary" align="center">
-            This photo hasn’t arrived on this phone yet.
+            This photo hasn’t arrived from iCloud yet.
           </Text>
         )}
       </View>

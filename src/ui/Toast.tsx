@@ -2,6 +2,7 @@ import {
   createContext,
   use,
   useEffect,
+  useMemo,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -19,31 +20,48 @@ import { useAnnouncement } from './useAnnouncement';
 import { WindowOverlay } from './WindowOverlay';
 
 const TOAST_DURATION_MS = 5000;
-/** Clears the tab bar and a bottom bar of two rows. */
-const BOTTOM_OFFSET = 124;
+/** Clears the tab bar and a bottom bar of one row. */
+const BOTTOM_OFFSET = 76;
 
 export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Raises the toast above a taller bottom bar. */
+  extraBottomOffset?: number;
 }
 
-const ToastContext = createContext<((toast: Toast) => void) | undefined>(undefined);
+interface ToastControls {
+  /** Replaces the current toast. */
+  showToast: (toast: Toast) => void;
+  hideToast: () => void;
+}
 
-/** Returns a function that shows a toast in place of the current one. */
-export function useToast(): (toast: Toast) => void {
-  const showToast = use(ToastContext);
-  if (showToast === undefined) throw new Error('useToast was called outside ToastProvider');
-  return showToast;
+const ToastContext = createContext<ToastControls | undefined>(undefined);
+
+export function useToast(): ToastControls {
+  const controls = use(ToastContext);
+  if (controls === undefined) throw new Error('useToast was called outside ToastProvider');
+  return controls;
 }
 
 function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): ReactElement {
   const colors = useColors();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const bottom = Math.max(useSafeAreaInsets().bottom, GUTTER, keyboardHeight) + BOTTOM_OFFSET;
-  const { message, action } = toast;
+  const { message, action, extraBottomOffset = 0 } = toast;
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, GUTTER, keyboardHeight);
   useAnnouncement(message);
   return (
-    <View style={[layout.row, styles.toast, { bottom, backgroundColor: colors.deepBurgundy }]}>
+    <View
+      style={[
+        layout.row,
+        styles.toast,
+        {
+          bottom: bottomInset + BOTTOM_OFFSET + extraBottomOffset,
+          backgroundColor: colors.deepBurgundy,
+          pointerEvents: action ? 'auto' : 'none',
+        },
+      ]}
+    >
       <Text variant="callout" color="onDark" numberOfLines={3} style={styles.message}>
         {message}
       </Text>
@@ -68,17 +86,21 @@ function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): R
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const { clock } = useServices();
   const [toast, setToast] = useState<Toast>();
+  const controls = useMemo(
+    () => ({ showToast: setToast, hideToast: () => setToast(undefined) }),
+    [],
+  );
 
   useEffect(() => {
     if (toast) return clock.startTimer(() => setToast(undefined), TOAST_DURATION_MS);
   }, [clock, toast]);
 
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={controls}>
       {children}
       {toast && (
         <WindowOverlay key={toast.message} isModal={false}>
-          <ToastView toast={toast} onClose={() => setToast(undefined)} />
+          <ToastView toast={toast} onClose={controls.hideToast} />
         </WindowOverlay>
       )}
     </ToastContext>
@@ -93,7 +115,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     borderRadius: CARD_RADIUS,
     boxShadow: FLOATING_SHADOW,
-    pointerEvents: 'auto',
   },
   message: { flex: 1, marginVertical: 16 },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },

@@ -6,11 +6,11 @@ export type PickFailure = Exclude<PickResult, { kind: 'picked' | 'cancelled' }>;
 const DENIED_ERRORS: Record<PhotoSource, ErrorDescription> = {
   camera: {
     title: 'Camera access is off',
-    message: 'Allow the camera in Settings, or choose a photo from your library.',
+    message: 'Allow the camera in the Settings app, or choose a photo from your library.',
   },
   library: {
     title: 'Photo access is off',
-    message: 'Allow access to your photos in Settings, or take a new photo.',
+    message: 'Allow access to your photos in the Settings app, or take a new photo.',
   },
 };
 

@@ -1,3 +1,5 @@
+import type { Category } from '../drink';
+import { getOrCreate } from '../getOrCreate';
 import type { Moment } from '../moment';
 import type { MomentIndex } from '../momentIndex';
 import { normalizeText } from '../text';
@@ -20,13 +22,7 @@ export function toWordStartText(text: string): string {
 
 /** Counts the values that the drinker has used in each text field. */
 export class FieldValueIndex implements MomentIndex {
-  private readonly usagesByField: Record<SuggestedField, Map<string, ValueUsage>> = {
-    producer: new Map(),
-    style: new Map(),
-    grapes: new Map(),
-    region: new Map(),
-    venue: new Map(),
-  };
+  private readonly usagesByScope = new Map<string, Map<string, ValueUsage>>();
 
   constructor(moments: readonly Moment[]) {
     for (const moment of moments) this.addMoment(moment);
@@ -41,18 +37,29 @@ export class FieldValueIndex implements MomentIndex {
   }
 
   /** Returns the most used values of `field` that have a word starting with `typedText`. */
-  suggestValues(field: SuggestedField, typedText: string, limit: number): string[] {
+  suggestValues(
+    field: SuggestedField,
+    typedText: string,
+    category: Category,
+    limit: number,
+  ): string[] {
     const query = toWordStartText(typedText);
-    return [...this.usagesByField[field].values()]
+    return [...this.getUsages(field, category).values()]
       .filter((usage) => (usage.searchText ??= toWordStartText(usage.value)).includes(query))
       .sort((first, second) => second.momentCount - first.momentCount)
       .slice(0, limit)
       .map((usage) => usage.value);
   }
 
+  /** A venue serves every category; a brewery or a beer style is no suggestion for a wine. */
+  private getUsages(field: SuggestedField, category: Category): Map<string, ValueUsage> {
+    const scope = field === 'venue' ? field : `${field}:${category}`;
+    return getOrCreate(this.usagesByScope, scope, () => new Map<string, ValueUsage>());
+  }
+
   private countValues(moment: Moment, increment: number): void {
     for (const field of SUGGESTED_FIELDS) {
-      const usages = this.usagesByField[field];
+      const usages = this.getUsages(field, moment.category);
       const values = field === 'grapes' ? moment.grapes : [moment[field]];
       for (const value of values) {
         if (value === undefined) continue;

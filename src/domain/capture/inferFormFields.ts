@@ -21,11 +21,3 @@ export function inferFormFields(
     region: selectValue('region'),
   };
 }
-
-/** Returns the text that was filled in from the name, for the form to show beside it. */
-export function listInferredValues(form: MomentForm): string[] {
-  return (['vintage', 'grapes', 'style', 'region'] as const)
-    .filter((field) => !form.manualFields.includes(field))
-    .flatMap((field) => (field === 'grapes' ? form.grapes.tokens : form[field]))
-    .filter((value) => value !== '');
-}

@@ -2,13 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {
-  useEffect,
-  useState,
-  type ComponentProps,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useServices } from '../../services/useServices';
@@ -17,20 +11,13 @@ import { SYNC_PROBLEM_TEXTS } from '../../sync/syncProblemTexts';
 import { isSyncProblem } from '../../sync/syncStatus';
 import type { SyncControls } from '../../sync/useSync';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { formatCount, joinParts } from '../../ui/format/formatText';
+import { StatusPage } from '../../ui/StatusPage';
 import { useColors } from '../../ui/theme';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 import { CloudPhotoProgress } from './CloudPhotoProgress';
 
 /** On a new install, iCloud's first listing can be empty although it holds a journal. */
 export const SEARCH_DURATION_MS = 15_000;
-
-/** The stages follow each other without a tap, so VoiceOver announces each. */
-function RestoreStage(props: ComponentProps<typeof EmptyState>): ReactElement {
-  useAnnouncement(props.title);
-  return <EmptyState {...props} />;
-}
 
 /** Shown while sync works and no moment has arrived; `children` are further buttons. */
 function CloudSearch({ status, syncNow, children }: PropsWithChildren<SyncControls>): ReactElement {
@@ -48,25 +35,25 @@ function CloudSearch({ status, syncNow, children }: PropsWithChildren<SyncContro
 
   if (isSearching || status.kind === 'syncing') {
     return (
-      <RestoreStage
+      <StatusPage
         icon={CloudDownload}
         title="Looking in iCloud"
         message="This can take a little while."
       >
         <ActivityIndicator color={colors.accent} style={styles.spinner} />
         {children}
-      </RestoreStage>
+      </StatusPage>
     );
   }
   return (
-    <RestoreStage
+    <StatusPage
       icon={SearchX}
       title="No journal found yet"
-      message="Check that your other iPhone has iCloud sync on and uses the same account. Sync stays on here, so your moments will appear if they arrive later."
+      message="Check that your other device has iCloud sync on and uses the same account. Sync stays on here, so your moments will appear if they arrive later."
     >
       <Button label="Look again" onPress={repeatSearch} />
       {children}
-    </RestoreStage>
+    </StatusPage>
   );
 }
 
@@ -88,10 +75,10 @@ export function CloudRestore(sync: SyncControls): ReactElement {
 
   if (isSyncProblem(status)) {
     return (
-      <RestoreStage icon={CloudAlert} {...SYNC_PROBLEM_TEXTS[status.kind]}>
+      <StatusPage icon={CloudAlert} {...SYNC_PROBLEM_TEXTS[status.kind]}>
         <Button {...getRecoveryAction(status)} />
         {exitButton}
-      </RestoreStage>
+      </StatusPage>
     );
   }
   if (momentCount === 0) return <CloudSearch {...sync}>{exitButton}</CloudSearch>;
@@ -99,27 +86,27 @@ export function CloudRestore(sync: SyncControls): ReactElement {
   const restoredText = `Restored ${formatCount(momentCount, 'moment')}.`;
   if (status.kind === 'syncing') {
     return (
-      <RestoreStage
+      <StatusPage
         icon={CloudDownload}
         title="Restoring your journal"
         message={`${restoredText} You can browse while the rest arrives.`}
       >
         {status.photoCount > 0 && <CloudPhotoProgress remainingCount={status.photoCount} />}
         {exitButton}
-      </RestoreStage>
+      </StatusPage>
     );
   }
   const missingText =
     status.kind === 'photosMissing' &&
     `Your other device still has to upload ${formatCount(status.photoCount, 'photo')}.`;
   return (
-    <RestoreStage
+    <StatusPage
       icon={CloudCheck}
       title="Your journal is back"
       message={joinParts([restoredText, missingText, 'iCloud sync stays on.'], ' ')}
     >
       {exitButton}
-    </RestoreStage>
+    </StatusPage>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { BackupError } from '../../backup/BackupError';
 import type { RootScreenProps } from '../../navigation/routes';
+import { showJournal } from '../../navigation/showJournal';
 import { useFileImport } from '../../navigation/useFileImport';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { PickedDocument } from '../../services/documentPicker';
@@ -57,10 +58,7 @@ function ImportStep({ file }: { file: PickedDocument }): ReactElement {
             <PlanCounts plan={state.plan} />
           </StatusPage>
           <BottomBar>
-            <Button
-              label="Open journal"
-              onPress={() => navigation.popTo('Tabs', { screen: 'Journal' })}
-            />
+            <Button label="Open journal" onPress={() => showJournal(navigation)} />
           </BottomBar>
         </>
       );

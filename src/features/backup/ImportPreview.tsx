@@ -83,7 +83,7 @@ export function ImportPreview({ manifest, onImport }: ImportPreviewProps): React
     <>
       <ScrollContent>
         <BackupCard
-          title={`Your journal as of\n${formatShortDateTime(creationTime, today)}`}
+          title={`Your backup\n${formatShortDateTime(creationTime, today)}`}
           contents={manifest}
         />
         {!isJournalEmpty && (

@@ -6,11 +6,10 @@ import { useFileImport } from '../../navigation/useFileImport';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useSync } from '../../sync/useSync';
 import { RowGroup } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
 import { ButtonRow } from '../../ui/ListRow';
 import { NavigationBar } from '../../ui/NavigationBar';
 import { Screen } from '../../ui/Screen';
-import { ScrollContent } from '../../ui/ScrollContent';
+import { StatusPage } from '../../ui/StatusPage';
 import { useWriteErrorAlert } from '../../ui/writeErrors';
 import { CloudRestore } from './CloudRestore';
 
@@ -18,7 +17,7 @@ function RestoreChoices({ onChooseCloud }: { onChooseCloud: () => void }): React
   const navigation = useRootNavigation();
   const startImport = useFileImport();
   return (
-    <EmptyState title="Bring your journal" message="Pick up where you left off.">
+    <StatusPage title="Bring your journal" message="Pick up where you left off.">
       <RowGroup>
         <ButtonRow
           icon={CloudDownload}
@@ -35,11 +34,11 @@ function RestoreChoices({ onChooseCloud }: { onChooseCloud: () => void }): React
         <ButtonRow
           icon={FileInput}
           title="Import from another app"
-          subtitle="Vivino, Untappd, CellarTracker or CSV"
+          subtitle="Vivino, Untappd and more"
           onPress={() => navigation.navigate('ImportGuide')}
         />
       </RowGroup>
-    </EmptyState>
+    </StatusPage>
   );
 }
 
@@ -56,13 +55,11 @@ export function RestoreJournalScreen(): ReactElement {
   return (
     <Screen>
       <NavigationBar title="Restore" />
-      <ScrollContent>
-        {isCloudChosen && sync.status.kind !== 'off' ? (
-          <CloudRestore {...sync} />
-        ) : (
-          <RestoreChoices onChooseCloud={startCloudRestore} />
-        )}
-      </ScrollContent>
+      {isCloudChosen && sync.status.kind !== 'off' ? (
+        <CloudRestore {...sync} />
+      ) : (
+        <RestoreChoices onChooseCloud={startCloudRestore} />
+      )}
     </Screen>
   );
 }

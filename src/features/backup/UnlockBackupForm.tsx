@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
 import { layout } from '../../ui/layout';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { FormSection } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
 import { PasswordRow } from './PasswordRow';
 
 const INITIAL_FOOTER = 'Enter the password you chose when you made it.';
@@ -26,16 +26,13 @@ export function UnlockBackupForm({
   isPasswordIncorrect,
   onSubmit,
 }: UnlockBackupFormProps): ReactElement {
-  const colors = useColors();
   const [password, setPassword] = useState('');
   return (
     <>
       <ScrollContent>
         {/* Compact, so that a small phone shows the field and its error above the keyboard. */}
         <View style={[layout.row, styles.introduction]}>
-          <View style={[layout.center, styles.iconTile, { backgroundColor: colors.accentSubtle }]}>
-            <FileLock color={colors.accent} size={30} strokeWidth={1.5} />
-          </View>
+          <IconTile icon={FileLock} size={64} />
           <View style={layout.fill}>
             <Text variant="heading" accessibilityRole="header">
               This backup is locked
@@ -76,5 +73,4 @@ export function UnlockBackupForm({
 
 const styles = StyleSheet.create({
   introduction: { gap: 16, paddingVertical: 8 },
-  iconTile: { width: 64, height: 64, borderRadius: 18 },
 });

@@ -26,7 +26,7 @@ function describeSelection(moments: readonly DeletedMoment[]): string {
 export function useDeletedMomentActions(selection: readonly DeletedMoment[]): DeletedMomentActions {
   const { dialogs } = useServices();
   const journal = useJournal();
-  const showToast = useToast();
+  const { showToast } = useToast();
   const showWriteError = useWriteErrorAlert();
   const momentIds = selection.map(({ id }) => id);
   return {

@@ -52,7 +52,7 @@ export function CaptureScreen({ navigation, route }: RootScreenProps<'Capture'>)
       {isEditing && status.saveError !== undefined && <SaveErrorNotice error={status.saveError} />}
       <FormProvider {...form}>
         <ScrollContent>
-          <DrinkCard />
+          <DrinkCard prefill={route.params?.prefill} />
           <PhotosField />
           <NoteField />
           <DetailFields />

@@ -21,7 +21,7 @@ export function TokenField({ name, isActive, ...inputProps }: TokenFieldProps): 
 
   function changeText(text: string): void {
     const completedTexts = text.split(',');
-    const pendingText = completedTexts.pop() ?? '';
+    const pendingText = completedTexts.pop()?.trimStart() ?? '';
     setValue({ ...completedTexts.reduce(addToken, list), pendingText });
   }
 

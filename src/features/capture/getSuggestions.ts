@@ -38,7 +38,7 @@ function suggestFieldValues(
   category: Category,
 ): string[] {
   const index = records.getIndex(FieldValueIndex);
-  const ownValues = index.suggestValues(field, typedText, MAX_SUGGESTION_COUNT);
+  const ownValues = index.suggestValues(field, typedText, category, MAX_SUGGESTION_COUNT);
   const ownKeys = ownValues.map(getLabelKey);
   const termKind = TERM_KINDS[field];
   const terms = termKind ? suggestTerms(termKind, typedText, category, MAX_SUGGESTION_COUNT) : [];

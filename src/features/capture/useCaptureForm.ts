@@ -13,6 +13,7 @@ import { deleteDraft, saveDraft } from '../../store/commands/drafts';
 import { saveMoment } from '../../store/commands/moments';
 import { useJournal } from '../../store/hooks/useJournal';
 import { getInitialForm } from './getInitialForm';
+import { useLogConfirmation } from './useLogConfirmation';
 
 type CaptureStatus =
   | { kind: 'editing'; saveError?: unknown }
@@ -31,6 +32,7 @@ export function useCaptureForm(params: CaptureParams = {}): CaptureForm {
   const { clock, dialogs, haptics } = useServices();
   const journal = useJournal();
   const navigation = useRootNavigation();
+  const confirmLog = useLogConfirmation();
   const { records } = journal;
 
   const [momentId] = useState(() => params.momentId ?? journal.createId());
@@ -58,8 +60,10 @@ export function useCaptureForm(params: CaptureParams = {}): CaptureForm {
   async function saveForm(validForm: MomentForm): Promise<void> {
     setStatus({ kind: 'saving' });
     try {
-      await saveMoment(journal, momentId, toMomentInput(validForm));
+      const input = toMomentInput(validForm);
+      await saveMoment(journal, momentId, input);
       haptics.playFeedback('success');
+      if (isNewMoment) confirmLog(input.name);
       setStatus({ kind: 'closing', action: CommonActions.goBack() });
     } catch (saveError) {
       haptics.playFeedback('error');

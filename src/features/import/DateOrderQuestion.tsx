@@ -7,6 +7,7 @@ import { RowGroup } from '../../ui/Card';
 import { formatLongDateTime } from '../../ui/format/formatDate';
 import { ButtonRow } from '../../ui/ListRow';
 import { StatusPage } from '../../ui/StatusPage';
+import { usePreviousStep } from './usePreviousStep';
 
 export const DATE_ORDER_LABELS: Record<DateOrder, string> = {
   dayFirst: 'Day first',
@@ -21,9 +22,15 @@ function formatWallDate(wallTimeMs: number): string {
 interface DateOrderQuestionProps {
   date: AmbiguousDate;
   onAnswer: (order: DateOrder) => void;
+  onBack: (() => void) | undefined;
 }
 
-export function DateOrderQuestion({ date, onAnswer }: DateOrderQuestionProps): ReactElement {
+export function DateOrderQuestion({
+  date,
+  onAnswer,
+  onBack,
+}: DateOrderQuestionProps): ReactElement {
+  usePreviousStep(onBack);
   return (
     <StatusPage
       icon={CalendarDays}

@@ -1,15 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listTemporaryUris } from '../../../test/backupSteps';
+import { buildMoments } from '../../../test/builders';
 import { readFixture } from '../../../test/importFiles';
-import { chooseFile, renderImport } from '../../../test/importSteps';
+import { chooseFile, openImportGuide, renderImport } from '../../../test/importSteps';
 import {
   answerDialog,
   getButton,
   getRowTitles,
   loadStoredMoments,
   loadStoredRecords,
+  openLink,
   pressButton,
+  renderApp,
   setSwitch,
+  typeText,
 } from '../../../test/renderApp';
 import { getMomentDate } from '../../domain/localTime';
 import { SCAN_UNLOCKED_AT } from '../../store/storedValues';
@@ -126,13 +130,13 @@ test('the chosen column, scale and category are applied', async () => {
   ]);
 });
 
-test('returning to the columns shows the earlier choices', async () => {
+test.each(['Change columns', 'Back'])('"%s" shows the earlier column choices', async (name) => {
   const services = await renderImport('Wine,Rating\nBarolo,4');
   await pressButton(/^Rating/);
   await answerDialog(services, 'No column');
   await pressButton('Continue');
 
-  await pressButton('Change columns');
+  await pressButton(name);
 
   expect(getButton('Rating, No column')).toBeOnTheScreen();
 });
@@ -184,4 +188,34 @@ test.each([
   ['refused', '<html>'],
 ])('the copy of a file is deleted once it is %s', async (_outcome, content) => {
   expect(listTemporaryUris(await renderImport(content))).toEqual([]);
+});
+
+test('Back from the date question returns to the columns', async () => {
+  await renderImport('Wine,Date\nBarolo,03/04/2024');
+  await pressButton('Continue');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Match your columns')).toBeOnTheScreen();
+});
+
+test('a link leaves the preview of a spreadsheet', async () => {
+  const services = await renderImport('Wine,Rating\nBarolo,4');
+  await pressButton('Continue');
+
+  await openLink(services, 'winejournal://scan');
+
+  expect(screen.getByText('0 of 10 moments logged')).toBeOnTheScreen();
+});
+
+test('"Open journal" clears a search that would hide the imported moments', async () => {
+  const services = await renderApp({ moments: buildMoments(1) });
+  await typeText('Search', 'retsina');
+  await openImportGuide();
+  await chooseFile(services, VIVINO_FILE);
+  await importMoments(services);
+
+  await pressButton('Open journal');
+
+  expect(screen.getByLabelText('Search')).toHaveDisplayValue('');
 });

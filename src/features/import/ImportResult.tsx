@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { showJournal } from '../../navigation/showJournal';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
@@ -27,10 +28,7 @@ export function ImportResult({ momentCount, onUndo }: ImportResultProps): ReactE
         {momentCount > 0 && <Button label="Undo import" variant="plain" onPress={onUndo} />}
       </StatusPage>
       <BottomBar>
-        <Button
-          label="Open journal"
-          onPress={() => navigation.popTo('Tabs', { screen: 'Journal' })}
-        />
+        <Button label="Open journal" onPress={() => showJournal(navigation)} />
       </BottomBar>
     </>
   );

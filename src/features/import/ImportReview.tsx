@@ -8,6 +8,7 @@ import { ChoiceRows, type ChoiceProps } from './ChoiceRows';
 import { ImportResult } from './ImportResult';
 import { PlanPreview } from './PlanPreview';
 import { useImportCommit } from './useImportCommit';
+import { usePreviousStep } from './usePreviousStep';
 
 /** Previews the import, with counts that follow the journal during a sync, and then performs it. */
 export function ImportReview(props: ChoiceProps): ReactElement {
@@ -18,6 +19,8 @@ export function ImportReview(props: ChoiceProps): ReactElement {
   const plan = useJournalQuery(
     useCallback((records) => excludeJournalMoments(filePlan, records), [filePlan]),
   );
+  usePreviousStep(state.kind === 'idle' ? props.onEditColumns : undefined);
+
   switch (state.kind) {
     case 'idle':
       return (

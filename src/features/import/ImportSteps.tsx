@@ -14,6 +14,7 @@ export function ImportSteps({ file }: { file: ImportFile }): ReactElement {
   const [isMapping, setIsMapping] = useState(needsMapping);
   const [isPending, startTransition] = useTransition();
   const { ambiguousDate } = useMemo(() => detectFileDateOrder(file, choices), [choices, file]);
+  const editColumns = needsMapping ? () => setIsMapping(true) : undefined;
 
   /** The preview reads every row while it renders, so a transition shows activity until then. */
   function submitChoices(changes: Partial<ImportChoices>): void {
@@ -36,6 +37,7 @@ export function ImportSteps({ file }: { file: ImportFile }): ReactElement {
       <DateOrderQuestion
         date={ambiguousDate}
         onAnswer={(dateOrder) => submitChoices({ dateOrder })}
+        onBack={editColumns}
       />
     );
   }
@@ -44,7 +46,7 @@ export function ImportSteps({ file }: { file: ImportFile }): ReactElement {
       file={file}
       choices={choices}
       onChangeChoices={setChoices}
-      onEditColumns={needsMapping ? () => setIsMapping(true) : undefined}
+      onEditColumns={editColumns}
     />
   );
 }

@@ -9,7 +9,7 @@ import { useWriteErrorAlert } from '../../ui/writeErrors';
 export function useUndoImport(onUndone?: () => void): () => void {
   const { dialogs } = useServices();
   const journal = useJournal();
-  const showToast = useToast();
+  const { showToast } = useToast();
   const showWriteError = useWriteErrorAlert();
 
   async function confirmUndo(): Promise<void> {

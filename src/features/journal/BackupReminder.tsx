@@ -10,6 +10,7 @@ import { useMomentCount } from '../../store/hooks/useMomentCount';
 import { useStoredValue } from '../../store/hooks/useRecords';
 import { ICLOUD_SYNC_ENABLED } from '../../sync/syncValues';
 import { IconButton } from '../../ui/IconButton';
+import { IconTile } from '../../ui/IconTile';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { CARD_RADIUS, useColors } from '../../ui/theme';
@@ -43,9 +44,7 @@ export function BackupReminder(): ReactElement | null {
         onPress={() => navigation.navigate('ExportBackup')}
         style={[layout.mediaRow, styles.action]}
       >
-        <View style={[layout.center, styles.iconTile, { backgroundColor: colors.accentSubtle }]}>
-          <ShieldCheck color={colors.accent} size={24} strokeWidth={1.75} />
-        </View>
+        <IconTile icon={ShieldCheck} size={44} />
         <View style={layout.fill}>
           <Text variant="drinkName">{TITLE}</Text>
           <Text variant="callout" color="textSecondary">
@@ -66,5 +65,4 @@ export function BackupReminder(): ReactElement | null {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', marginBottom: 12, borderRadius: CARD_RADIUS },
   action: { flex: 1, paddingRight: 0 },
-  iconTile: { width: 44, height: 44, borderRadius: 11 },
 });

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { TimelineItem } from '../../domain/timeline/groupByMonth';
 import { useToday } from '../../services/useToday';
 import { CardSegment } from '../../ui/Card';
@@ -58,7 +58,7 @@ export function MomentList({ items, header, ref }: MomentListProps): ReactElemen
       ListHeaderComponent={header}
       // The default would leave a newly logged first row above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
     />

@@ -69,5 +69,5 @@ export const MomentRow = memo(function MomentRow({ moment, today }: MomentRowPro
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 1 },
-  subtitle: { gap: 3 },
+  subtitle: { gap: 4 },
 });

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { formatDrinkTitle } from '../../domain/drink';
 import { findAnniversaries, type Anniversary } from '../../domain/timeline/findAnniversaries';
 import { Timeline } from '../../domain/timeline/Timeline';
@@ -13,10 +14,11 @@ import { DrinkThumbnail } from '../../ui/DrinkThumbnail';
 import { formatCount } from '../../ui/format/formatText';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { CARD_RADIUS, useColors } from '../../ui/theme';
+import { CARD_RADIUS, GUTTER, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-const MAX_CARD_COUNT = 2;
+const MAX_CARD_COUNT = 8;
+const CARD_GAP = 8;
 
 function AnniversaryCard({ moment, yearCount }: Anniversary): ReactElement {
   const colors = useColors();
@@ -43,20 +45,37 @@ function AnniversaryCard({ moment, yearCount }: Anniversary): ReactElement {
   );
 }
 
-export function OnThisDay(): ReactElement {
+export function OnThisDay(): ReactElement | null {
+  const screenWidth = useSafeAreaFrame().width;
   const today = useToday();
   const anniversaries = useJournalQuery(
     useCallback((records) => findAnniversaries(records.getIndex(Timeline).entries, today), [today]),
   );
+  if (anniversaries.length === 0) return null;
+
+  // Narrower cards expose the edge of the next one.
+  const cardWidth = screenWidth - (anniversaries.length > 1 ? 4 : 2) * GUTTER;
   return (
-    <>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      decelerationRate="fast"
+      snapToInterval={cardWidth + CARD_GAP}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
       {anniversaries.slice(0, MAX_CARD_COUNT).map((anniversary) => (
-        <AnniversaryCard key={anniversary.moment.id} {...anniversary} />
+        <View key={anniversary.moment.id} style={{ width: cardWidth }}>
+          <AnniversaryCard {...anniversary} />
+        </View>
       ))}
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: 12, borderRadius: CARD_RADIUS },
+  strip: { marginHorizontal: -GUTTER, marginBottom: 12 },
+  stripContent: { gap: CARD_GAP, paddingHorizontal: GUTTER },
+  card: { borderRadius: CARD_RADIUS },
 });

@@ -3,6 +3,7 @@ import { buildLabel, buildMoment, buildPhoto } from '../../../test/builders';
 import {
   answerDialog,
   flushPromises,
+  getRowTitles,
   loadStoredMoments,
   pressButton,
   renderApp,
@@ -167,4 +168,18 @@ test('a photo whose file has not arrived shows a placeholder', async () => {
   await pressButton(/^House Pour/);
 
   expect(screen.getByText(/hasn’t arrived/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['tags', 'tagIds'],
+  ['people', 'personIds'],
+])('tapping one of the %s lists its moments', async (kind, field) => {
+  const label = buildLabel({ label: 'Robin' });
+  const fields = { [field]: [label.id] };
+  const moments = [buildMoment({ name: 'Pinta', ...fields }), buildMoment()];
+  await openMoment(fields, { [kind]: [label], moments });
+
+  await pressButton('Robin');
+
+  expect(getRowTitles()).toEqual(['Nina', 'Pinta']);
 });

@@ -14,7 +14,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
-import { NavigationBar } from '../../ui/NavigationBar';
+import { BackButton, NavigationBar } from '../../ui/NavigationBar';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { GUTTER, useColors } from '../../ui/theme';
@@ -51,6 +51,11 @@ function MomentDetail({ moment }: { moment: Moment }): ReactElement {
       >
         <NavigationBar
           title={isHeaderVisible ? undefined : moment.name}
+          leading={
+            <View style={styles.leading}>
+              <BackButton />
+            </View>
+          }
           trailing={
             <>
               <IconButton icon={Pencil} accessibilityLabel="Edit" onPress={editMoment} />
@@ -106,5 +111,7 @@ export function MomentDetailScreen({ route }: RootScreenProps<'MomentDetail'>): 
 
 const styles = StyleSheet.create({
   floatingBar: { position: 'absolute', zIndex: 1, left: 0, right: 0, pointerEvents: 'box-none' },
+  /** As wide as the two trailing buttons, which centers the title. */
+  leading: { width: 96 },
   body: { paddingVertical: GUTTER },
 });

@@ -3,12 +3,14 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDrinkTitle } from '../../domain/drink';
+import type { Filters } from '../../domain/filterPreset';
 import type { Moment } from '../../domain/moment';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { rateMoment, toggleFavorite } from '../../store/commands/moments';
 import { useJournal } from '../../store/hooks/useJournal';
 import { useLabelDirectory } from '../../store/hooks/useLabelDirectory';
 import { CATEGORY_LABELS, CategoryIcon } from '../../ui/category';
-import { Chip, ChipGroup } from '../../ui/Chip';
+import { ChipButton, ChipGroup } from '../../ui/Chip';
 import { FavoriteButton } from '../../ui/FavoriteButton';
 import { formatLongDateTime } from '../../ui/format/formatDate';
 import { layout } from '../../ui/layout';
@@ -20,9 +22,15 @@ import { useWriteErrorAlert } from '../../ui/writeErrors';
 /** The date, name, rating, note, people and tags of a moment. */
 export function MomentSummary({ moment }: { moment: Moment }): ReactElement {
   const journal = useJournal();
+  const navigation = useRootNavigation();
   const showWriteError = useWriteErrorAlert();
   const people = useLabelDirectory('people').resolveIds(moment.personIds);
   const tags = useLabelDirectory('tags').resolveIds(moment.tagIds);
+
+  function showMoments(title: string, filters: Partial<Filters>): void {
+    navigation.push('RelatedMoments', { title, filters });
+  }
+
   return (
     <View style={styles.summary}>
       <View style={layout.row}>
@@ -63,10 +71,20 @@ export function MomentSummary({ moment }: { moment: Moment }): ReactElement {
       {people.length + tags.length > 0 && (
         <ChipGroup>
           {people.map(({ id, label }) => (
-            <Chip key={id} label={label} icon={Users} />
+            <ChipButton
+              key={id}
+              label={label}
+              icon={Users}
+              onPress={() => showMoments(label, { personIds: [id] })}
+            />
           ))}
           {tags.map(({ id, label }) => (
-            <Chip key={id} label={label} icon={Tag} />
+            <ChipButton
+              key={id}
+              label={label}
+              icon={Tag}
+              onPress={() => showMoments(label, { tagIds: [id] })}
+            />
           ))}
         </ChipGroup>
       )}

@@ -49,8 +49,8 @@ export function BarRow({
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', alignContent: 'center', minHeight: MIN_TOUCH_SIZE },
-  label: { flex: 8 },
+  label: { flex: 9 },
   fullWidthLabel: { width: '100%', marginTop: 8 },
-  bar: { flex: 7 },
+  bar: { flex: 6 },
   value: { flex: 5 },
 });

@@ -43,3 +43,19 @@ test.each([
 
   expect(getRowTitles()).toEqual(expectedTitles);
 });
+
+test('the moments of a grape show their average rating', async () => {
+  await openProfile();
+
+  await pressButton(/^Riesling/);
+
+  expect(screen.getByText('4.5 stars on average')).toBeOnTheScreen();
+});
+
+test('listing a category leaves the Journal unfiltered', async () => {
+  await openProfile();
+
+  for (const name of [/^Beer/, 'Back', 'Journal']) await pressButton(name);
+
+  expect(getRowTitles()).toHaveLength(3);
+});

@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CATEGORIES, type Category } from '../../domain/drink';
-import { EMPTY_CRITERIA } from '../../domain/filterPreset';
 import type { RankedFeature, TasteProfile } from '../../domain/taste/computeTasteProfile';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useJournalQuery } from '../../store/hooks/useJournalQuery';
@@ -9,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CATEGORY_LABELS } from '../../ui/category';
 import { EmptyState } from '../../ui/EmptyState';
-import { formatTimes, joinParts } from '../../ui/format/formatText';
+import { formatAverageRating, formatTimes, joinParts } from '../../ui/format/formatText';
 import { LargeTitle } from '../../ui/LargeTitle';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
@@ -22,7 +21,6 @@ import { TasteCard } from './TasteCard';
 
 const MIN_MOMENT_COUNT = 3;
 const CATEGORY_TITLES: Record<Category, string> = { ...CATEGORY_LABELS, spirit: 'Spirits' };
-const ONE_DECIMAL = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
 
 function BarChart({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
@@ -39,12 +37,12 @@ function CategoryChart({ profile }: { profile: TasteProfile }): ReactElement {
     <BarChart title="What you drink">
       {CATEGORIES.map((category) => {
         const { count, averageRating } = profile.categories[category];
-        const average = averageRating?.toLocaleString(undefined, ONE_DECIMAL);
-        const criteria = { ...EMPTY_CRITERIA, categories: [category] };
+        const average = averageRating !== undefined && formatAverageRating(averageRating);
+        const title = CATEGORY_TITLES[category];
         return (
           <BarRow
             key={category}
-            label={CATEGORY_TITLES[category]}
+            label={title}
             value={joinParts([count.toLocaleString(), average && `${average}★`])}
             spokenValue={joinParts(
               [formatTimes(count), average && `${average} stars on average`],
@@ -52,7 +50,9 @@ function CategoryChart({ profile }: { profile: TasteProfile }): ReactElement {
             )}
             fraction={count / profile.momentCount}
             color={colors[category]}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Journal', params: { criteria } })}
+            onPress={() =>
+              navigation.navigate('RelatedMoments', { title, filters: { categories: [category] } })
+            }
           />
         );
       })}
@@ -79,7 +79,7 @@ function FeatureChart({ title, features }: FeatureChartProps): ReactElement | nu
           value={formatTimes(count)}
           fraction={weight / maxWeight}
           color={colors[category ?? 'accent']}
-          onPress={() => navigation.navigate('FeatureMoments', { featureKey: key, title: label })}
+          onPress={() => navigation.navigate('RelatedMoments', { featureKey: key, title: label })}
         />
       ))}
     </BarChart>
@@ -96,7 +96,7 @@ export function ProfileScreen(): ReactElement {
         <ScrollContent>
           <EmptyState
             title={`Log ${MIN_MOMENT_COUNT} moments to see your taste`}
-            message="The grapes, styles and regions you return to will appear here, worked out on this phone."
+            message="The grapes, styles and regions you return to will appear here, worked out on this iPhone."
           >
             <Button label="Log a drink" onPress={() => navigation.navigate('Capture')} />
           </EmptyState>

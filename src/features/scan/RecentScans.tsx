@@ -16,9 +16,9 @@ import { ButtonRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 
 function summarizeScan(scan: Scan): string {
-  return scan.state === 'matched'
-    ? formatVerdictCounts(groupVerdicts(scan))
-    : `${formatCount(scan.lines.filter(hasText).length, 'drink')} · Not matched yet`;
+  if (scan.state === 'matched') return formatVerdictCounts(groupVerdicts(scan));
+  const drinkCount = scan.lines.filter(hasText).length;
+  return drinkCount === 0 ? 'No drinks' : `${formatCount(drinkCount, 'drink')} · Not matched yet`;
 }
 
 export function RecentScans(): ReactElement | null {

@@ -22,8 +22,8 @@ import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TextInput } from '../../ui/TextInput';
 import { GUTTER, useColors } from '../../ui/theme';
-import { useToast } from '../../ui/Toast';
 import { NameSuggestion } from './NameSuggestion';
+import { useReviewToast } from './useReviewToast';
 import type { ScanEditor } from './useScanEditor';
 
 interface ReviewLineProps extends CardPosition {
@@ -45,7 +45,7 @@ export const ReviewLine = memo(function ReviewLine({
 }: ReviewLineProps): ReactElement {
   const colors = useColors();
   const journal = useJournal();
-  const showToast = useToast();
+  const showToast = useReviewToast();
   const cursorIndexRef = useRef(0);
   const caption = joinParts([line.price, line.detail]);
   const { refinedText } = line;
@@ -56,7 +56,7 @@ export const ReviewLine = memo(function ReviewLine({
       const newLineId = journal.createId();
       editScan((scan) => splitLine(scan, line.id, cursorIndex, newLineId));
     } else {
-      showToast({ message: 'Put the cursor between the two names, then split.' });
+      showToast('Put the cursor between the two names first.');
     }
   }
 

@@ -63,7 +63,7 @@ export function ReviewList({
         ref.current?.scrollToOffset({ offset: index * averageItemLength })
       }
       renderScrollComponent={renderScrollView}
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

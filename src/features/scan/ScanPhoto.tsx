@@ -85,7 +85,7 @@ export function ScanPhoto({
         <ZoomedPhoto uri={uri} photo={photo} viewport={viewport} frame={frame} />
       ) : (
         <Text variant="callout" color="onDark" align="center">
-          This photo is no longer on your phone.
+          This photo is no longer on this iPhone.
         </Text>
       )}
       {!isKeyboardVisible && (

@@ -94,3 +94,27 @@ test('cropping asks before it replaces edited lines', async () => {
 
   expect(services.photoPicker.cropImage).not.toHaveBeenCalled();
 });
+
+test.each([
+  [['Keller Pils $6'], '1 drink found on page 2'],
+  [[], 'No drinks found on page 2'],
+])('an added page of %j is shown and reported', async (texts, expectedMessage) => {
+  const services = await openReview(MENU);
+  setNextMenu(services, texts);
+  await pressButton('Add page');
+
+  await answerDialog(services, 'Take photo');
+
+  expect(getButton('Page 2 of 2')).toBeOnTheScreen();
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a hint does not follow the drinker out of Review', async () => {
+  await openReview(MENU);
+  await pressButton('Options for line 1');
+  await pressButton('Split here');
+
+  await pressButton('Match');
+
+  expect(screen.queryByText(/^Put the cursor/)).not.toBeOnTheScreen();
+});

@@ -17,11 +17,12 @@ export function ScanStart(): ReactElement {
   const colors = useColors();
   const { systemSettings } = useServices();
   const { status, startScan } = useScanStart();
+  const isDenied = status.kind === 'denied';
   return (
     <>
       {'error' in status ? (
         <Notice tone="error" {...status.error}>
-          {status.kind === 'denied' && (
+          {isDenied && (
             <Button label="Open Settings" size="small" onPress={systemSettings.openAppSettings} />
           )}
         </Notice>
@@ -32,7 +33,12 @@ export function ScanStart(): ReactElement {
         <BusyCard message="Reading the menu…" />
       ) : (
         <View style={styles.buttons}>
-          <Button label="Take photo" icon={Camera} onPress={() => void startScan('camera')} />
+          <Button
+            label="Take photo"
+            variant={isDenied ? 'secondary' : 'primary'}
+            icon={Camera}
+            onPress={() => void startScan('camera')}
+          />
           <Button
             label="Choose from library"
             variant="secondary"
@@ -44,7 +50,7 @@ export function ScanStart(): ReactElement {
       <View style={[layout.row, layout.center]}>
         <ShieldCheck color={colors.textSecondary} size={16} />
         <Text variant="caption" color="textSecondary" style={layout.shrink}>
-          The photo never leaves this phone.
+          The photo never leaves this iPhone.
         </Text>
       </View>
     </>

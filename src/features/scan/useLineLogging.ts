@@ -20,7 +20,7 @@ export function useLineLogging(): LineLogging {
   const { clock, haptics } = useServices();
   const journal = useJournal();
   const navigation = useRootNavigation();
-  const showToast = useToast();
+  const { showToast } = useToast();
   const showWriteError = useWriteErrorAlert();
   const [momentIdsByLineId, setMomentIdsByLineId] = useState<Record<string, string>>({});
 

@@ -1,13 +1,12 @@
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { chooseSuggestion } from '../../domain/refinement/chooseSuggestion';
 import { hasText, setSuggestions } from '../../domain/scan/editScan';
-import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { NameRefiner } from '../../services/nameRefiner';
 import { useServices } from '../../services/useServices';
 import { useStoredValue } from '../../store/hooks/useRecords';
 import { REFINEMENT_ENABLED } from '../../store/storedValues';
 import { formatCount } from '../../ui/format/formatText';
-import { useToast } from '../../ui/Toast';
+import { useReviewToast } from './useReviewToast';
 import type { ScanEditor } from './useScanEditor';
 
 export interface NameRefinement {
@@ -40,8 +39,7 @@ export function useNameRefinement(
   scrollToLine: (lineIndex: number) => void,
 ): NameRefinement | undefined {
   const { nameRefiner, network } = useServices();
-  const navigation = useRootNavigation();
-  const showToast = useToast();
+  const showToast = useReviewToast();
   const isEnabled = useStoredValue(REFINEMENT_ENABLED);
   const isOnline = useSyncExternalStore(network.subscribe, network.isOnline);
   const [isRefining, setIsRefining] = useState(false);
@@ -51,16 +49,12 @@ export function useNameRefinement(
     latestLinesRef.current = scan.lines;
   }, [scan.lines]);
 
-  function showOutcome(message: string): void {
-    if (navigation.isFocused()) showToast({ message });
-  }
-
   function showSuggestions(suggestionsByText: Map<string, string>): void {
     editScan((current) => setSuggestions(current, suggestionsByText));
     const lineIndexes = latestLinesRef.current.flatMap(({ editedText }, index) =>
       suggestionsByText.has(editedText) ? index : [],
     );
-    showOutcome(describeSuggestionCount(lineIndexes.length));
+    showToast(describeSuggestionCount(lineIndexes.length));
     if (lineIndexes[0] !== undefined) scrollToLine(lineIndexes[0]);
   }
 
@@ -70,7 +64,7 @@ export function useNameRefinement(
       const texts = scan.lines.filter(hasText).map(({ editedText }) => editedText);
       showSuggestions(await fetchSuggestions(refiner, texts));
     } catch {
-      showOutcome('Refinement unavailable');
+      showToast('Refinement unavailable');
     }
     setIsRefining(false);
   }

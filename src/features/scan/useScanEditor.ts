@@ -24,7 +24,10 @@ export interface ScanEditor {
 }
 
 /** Holds a scan while it is reviewed, and stores it after each pause in editing. */
-export function useScanEditor(storedScan: Scan): ScanEditor {
+export function useScanEditor(
+  storedScan: Scan,
+  onPageRead: (scan: Scan, pageIndex: number) => void,
+): ScanEditor {
   const services = useServices();
   const journal = useJournal();
   const navigation = useRootNavigation();
@@ -48,7 +51,9 @@ export function useScanEditor(storedScan: Scan): ScanEditor {
     if (image === undefined) return;
     setIsReading(true);
     try {
-      setScan(await readPage(journal, services, { scan, pageIndex, imageUri: image.uri }));
+      const nextScan = await readPage(journal, services, { scan, pageIndex, imageUri: image.uri });
+      setScan(nextScan);
+      onPageRead(nextScan, pageIndex);
     } catch (error) {
       void services.dialogs.showAlert(describeReadError(error));
     }

@@ -37,11 +37,11 @@ export function AboutScreen(): ReactElement {
           <ListRow
             icon={Smartphone}
             title="Your journal stays with you"
-            subtitle="On this phone, and in your own iCloud if you choose."
+            subtitle="On this iPhone, and in your own iCloud if you choose."
           />
           <ListRow
             icon={ScanText}
-            title="Menus are read on this phone"
+            title="Menus are read on this iPhone"
             subtitle="Scanning and matching work offline."
           />
         </RowGroup>

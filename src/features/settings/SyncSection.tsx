@@ -7,7 +7,7 @@ import { FormSection } from '../../ui/Section';
 import { useWriteErrorAlert } from '../../ui/writeErrors';
 import { SyncStatusRow } from './SyncStatusRow';
 
-const OFF_FOOTER = 'Keeps your journal and photos on all your iPhones, through your own iCloud.';
+const OFF_FOOTER = 'Keeps your journal and photos on all your devices, through your own iCloud.';
 const ON_FOOTER = 'Turning sync off deletes nothing, here or in iCloud.';
 
 export function SyncSection(): ReactElement {

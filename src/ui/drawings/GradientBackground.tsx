@@ -6,6 +6,7 @@ interface GradientBackgroundProps {
   startColor: string;
   endColor: string;
   startOpacity?: number;
+  endOpacity?: number;
   direction?: 'diagonal' | 'vertical';
 }
 
@@ -14,6 +15,7 @@ export function GradientBackground({
   startColor,
   endColor,
   startOpacity = 1,
+  endOpacity = 1,
   direction = 'diagonal',
 }: GradientBackgroundProps): ReactElement {
   const gradientId = useId();
@@ -29,7 +31,7 @@ export function GradientBackground({
             y2={1}
           >
             <Stop offset={0} stopColor={startColor} stopOpacity={startOpacity} />
-            <Stop offset={1} stopColor={endColor} />
+            <Stop offset={1} stopColor={endColor} stopOpacity={endOpacity} />
           </LinearGradient>
         </Defs>
         <Rect width={1} height={1} fill={`url(#${gradientId})`} />

@@ -15,6 +15,11 @@ export function describeRating(rating: number | undefined): string {
   return rating ? `${rating.toLocaleString()} of ${MAX_RATING} stars` : 'Not rated';
 }
 
+/** Returns "4.0". */
+export function formatAverageRating(rating: number): string {
+  return rating.toLocaleString(undefined, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+}
+
 /** Returns "once", "twice" or "3 times". */
 export function formatTimes(count: number): string {
   if (count === 1) return 'once';
