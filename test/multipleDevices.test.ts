@@ -13,7 +13,7 @@ import {
 } from '../src/store/commands/recentlyDeleted';
 import { getLabelTexts } from '../src/store/labelDirectories';
 import { createBackupBytes, exportBytes, importBytes } from './backupFiles';
-import { buildMoment, buildPhoto } from './builders';
+import { buildMoment, buildMomentInput, buildPhoto } from './builders';
 import { importFile } from './importFiles';
 import { createCloud, createDevice } from './syncDevices';
 import { buildPhotoBytes } from './testJournal';
@@ -113,6 +113,16 @@ test('a spreadsheet export read on a new device does not remove photos', async (
   await syncDevices(second, first);
 
   expect(second.journal.records.getActiveMoments()).toEqual([moment]);
+});
+
+test('a photo that an edit removes does not return from the other device', async () => {
+  const [first, second] = await createDevices([moment]);
+  await syncDevices(first, second);
+
+  await saveMoment(second.journal, moment.id, buildMomentInput({ photos: [] }));
+  await syncDevices(second, first);
+
+  expect(first.journal.records.getActiveMoment(moment.id).photos).toEqual([]);
 });
 
 test('an undo removes the import from a device that received it', async () => {

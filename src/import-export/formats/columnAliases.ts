@@ -30,7 +30,7 @@ export const COLUMN_ALIASES: Record<Exclude<Field, 'category'>, string[]> = {
     'vintage year jahrgang millesime annee anada cosecha annata safra argang jaar',
   ),
   style: splitWords(`
-    style beerstyle beertype winetype type stil stile estilo stijl typ tipo category kategori
+    style beerstyle beertype winetype type kind stil stile estilo stijl typ tipo category kategori
     kategorie categorie categoria color colour couleur farbe`),
   region: splitWords(`
     appellation region regione regiao regio anbaugebiet gebiet distrikt origin country land pays
