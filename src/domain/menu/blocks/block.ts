@@ -10,7 +10,7 @@ export interface Block {
 }
 
 /** A `start` is the first row of a block that is not a heading. */
-type RowLabel = 'heading' | 'start' | 'continuation';
+export type RowLabel = 'heading' | 'start' | 'continuation';
 
 export interface LabelledRow extends OrderedRow {
   label: RowLabel;

@@ -4,6 +4,7 @@ import type { OrderedRow } from '../rows/orderRows';
 import { assignRoles, type OpenerRole } from './assignRoles';
 import type { Block, LabelledRow } from './block';
 import { continuesBlock } from './continuesBlock';
+import { relabelIndentedSections } from './relabelIndentedSections';
 import { relabelOutliers } from './relabelOutliers';
 import { relabelParagraphs } from './relabelParagraphs';
 import { findNearbyRows, isNearerNext, isNearerPrevious, recursEveryFewRows } from './rowPatterns';
@@ -70,7 +71,7 @@ function labelRows(rows: OrderedRow[]): LabelledRow[] {
 export function groupRows(rows: OrderedRow[]): Block[] {
   if (isPlainList(rows)) return rows.map((row) => ({ rows: [row] }));
   const labelledRows = labelRows(rows);
-  const correctedRows = relabelParagraphs(relabelOutliers(labelledRows));
+  const correctedRows = relabelIndentedSections(relabelParagraphs(relabelOutliers(labelledRows)));
   const blocks: Block[] = [];
   for (const row of correctedRows) appendRow(blocks, row);
   return blocks;

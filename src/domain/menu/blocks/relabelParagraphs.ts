@@ -3,7 +3,7 @@ import { haveSameTypography } from '../geometry/typography';
 import { hasPrice } from '../price';
 import { endsInConnective } from '../wording/analyzeWording';
 import { MAX_BLOCK_ROW_COUNT, type LabelledRow } from './block';
-import { findNearbyRows, isBroadTerm, MIN_PITCH_RATIO } from './rowPatterns';
+import { countDrinksByFigures, findNearbyRows, isBroadTerm, MIN_PITCH_RATIO } from './rowPatterns';
 
 /** Several rows with space around them, and with the figures of one drink. */
 type Paragraph = LabelledRow[];
@@ -20,13 +20,9 @@ function measureInnerPitch(rows: LabelledRow[]): number {
   return Math.max(...rows.slice(1).map((row) => row.pitchAbove));
 }
 
-/** True if `rows` are a name and more, with one price or, without any, one strength or vintage. */
+/** True if `rows` are a name and further rows, with the figures of one drink. */
 function isOneDrink(rows: LabelledRow[]): boolean {
-  const count =
-    rows.filter(hasPrice).length ||
-    rows.filter((row) => row.hasStrength).length ||
-    rows.filter((row) => row.hasVintageOrStrength).length;
-  return rows.length > 1 && count === 1 && !rows[0]?.isProse;
+  return rows.length > 1 && !rows[0]?.isProse && countDrinksByFigures(rows) === 1;
 }
 
 /** Returns the rows from `startIndex` up to the next one with about as much space above it. */
@@ -39,7 +35,9 @@ function readSpacedRun(rows: LabelledRow[], startIndex: number): LabelledRow[] {
   return run;
 }
 
-/** Returns the paragraphs that the space above them shows, without regard to the rest of the page. */
+/**
+ * Returns the paragraphs that the space above them shows, without regard to the rest of the page.
+ */
 function sampleParagraphs(rows: LabelledRow[]): Paragraph[] {
   const samples: Paragraph[] = [];
   let index = 0;

@@ -38,6 +38,17 @@ export function wrapsCells(row: OrderedRow, previous: OrderedRow): boolean {
   return previous.cells.length > row.cells.length && !hasPrice(row) && !row.hasVintageOrStrength;
 }
 
+/**
+ * Counts the `rows` with a price or, if there are none, with a strength, or else with a vintage.
+ */
+export function countDrinksByFigures(rows: OrderedRow[]): number {
+  return (
+    rows.filter(hasPrice).length ||
+    rows.filter((row) => row.hasStrength).length ||
+    rows.filter((row) => row.hasVintageOrStrength).length
+  );
+}
+
 /** Returns `rows[index]` and the rows around it in reading order. */
 export function findNearbyRows<T extends OrderedRow>(rows: T[], index: number): T[] {
   return sliceWindow(rows, index, ROW_WINDOW_RADIUS);

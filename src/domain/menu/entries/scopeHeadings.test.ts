@@ -137,3 +137,15 @@ test('the town in the heading of a producer is detail', () => {
 
   expect(parseTextsAndDetails(lines)[0]).toEqual(['Glenlivet Darkest', '(Ballindalloch)']);
 });
+
+test('a section title among producers does not start a name', () => {
+  const lines = buildColumn(
+    ['Aubert', 'Bellamy', 'Corbin', 'Sommelier Selection'].flatMap((text) => [
+      buildHeadingRow(text),
+      'Morning Song\t44',
+      'The Veil\t56',
+    ]),
+  );
+
+  expect(parseTexts(lines).slice(-3)).toEqual(['Corbin The Veil', 'Morning Song', 'The Veil']);
+});

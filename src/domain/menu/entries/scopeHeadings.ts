@@ -18,7 +18,7 @@ const MIN_PRODUCER_COUNT = 4;
 const MAX_DRINKS_PER_PRODUCER = 3;
 const MIN_BRAND_COUNT = 2;
 /** Precedes the owner or the town in a producer's heading. */
-const PRODUCER_NOTE = / [-–—|] | (?=\()/;
+const PRODUCER_NOTE = /, | [-–—|] | (?=\()/;
 
 /** The header row of a table says nothing of its drinks, except in a cell like "Red Wines". */
 function selectTitleCells({ cells, isSectionTitle }: Row): Cell[] {
@@ -30,7 +30,9 @@ function canContain(outer: Row, heading: Row): boolean {
   return (outer.isGeneric || outer.hasTerm) && !(outer.hasStyle && heading.hasStyle);
 }
 
-/** Returns the headings that apply after `heading`, nearest first. It ends those of its own rank. */
+/**
+ * Returns the headings that apply after `heading`, nearest first. It ends those of its own rank.
+ */
 function openHeading(heading: Row, openHeadings: Row[], followsHeading: boolean): Row[] {
   const outerHeadings = openHeadings.filter((outer, index) => {
     const isDirectlyAbove = followsHeading && index === 0;
@@ -48,6 +50,10 @@ function hasProducerHeadings(blocks: Block[], drinks: Set<Block>): boolean {
   if (brandCount >= Math.max(MIN_BRAND_COUNT, headings.length / 2)) return true;
   const hasShortSections = drinks.size <= MAX_DRINKS_PER_PRODUCER * headings.length;
   return headings.length >= MIN_PRODUCER_COUNT && hasShortSections;
+}
+
+function findProducerCell(heading: Row): Cell | undefined {
+  return heading.isGeneric || heading.hasSectionWord ? undefined : heading.cells[0];
 }
 
 /** Pairs each of `drinks` with the headings above it in `blocks`. */
@@ -71,7 +77,7 @@ export function scopeHeadings(
       openHeadings = openHeadings.filter((row) => row.isGeneric || isMoreProminent(row, firstRow));
     }
     const [nearest] = openHeadings;
-    const producer = isGroupedByProducer && !nearest?.isGeneric ? nearest?.cells[0] : undefined;
+    const producer = isGroupedByProducer && nearest ? findProducerCell(nearest) : undefined;
     const titles = openHeadings.flatMap(selectTitleCells).filter((cell) => cell !== producer);
     const [producerName, ...producerNotes] = producer?.text.split(PRODUCER_NOTE) ?? [];
     return {

@@ -24,6 +24,8 @@ export interface Wording {
   hasBrand: boolean;
   /** Has no word of its own, only dictionary terms, section words and numbers: "Rioja, Spain". */
   isGeneric: boolean;
+  /** Has a word that titles use: "Selection". */
+  hasSectionWord: boolean;
   /** Has a word that only titles use, and no name: "Bold Reds by the Glass". */
   isSectionTitle: boolean;
   /** Could title a section without wine, beer or spirits: "Hot Drinks". */
@@ -89,6 +91,7 @@ export function analyzeWording(text: string, isPageCased = true): Wording {
 
   return {
     hasDrinkTerm,
+    hasSectionWord,
     hasTerm: matches.some(({ term }) => term.kind !== 'keyword'),
     hasBrand: genericMatches.length < matches.length,
     hasStyle: matches.some(({ term }) => term.kind === 'style'),
