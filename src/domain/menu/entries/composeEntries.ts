@@ -1,6 +1,7 @@
 import { joinFrames } from '../../recognizedPage';
 import type { Block } from '../blocks/block';
 import { findStrength, findVintage } from '../figures';
+import { sharesBaseline } from '../geometry/box';
 import { joinDetail, type MenuEntry, type ParsedMenuPage } from '../menuEntry';
 import type { Cell } from '../rows/describeCells';
 import { endsInConnective } from '../wording/analyzeWording';
@@ -10,6 +11,7 @@ import { selectNameCells } from './selectNameCells';
 import { splitBrandLists } from './splitBrandLists';
 
 const MIN_NAME_LENGTH = 3;
+const LEADING_DIGIT = /^\d/;
 const DIETARY_MARK = / \((?:v|ve|vg|gf)\)/gi;
 const TRAILING_SEPARATOR = /[\s,;:(|•·©~–—-]{1,6}$/;
 
@@ -49,16 +51,24 @@ function needsComma(cell: Cell, next: Cell): boolean {
   const changesCase = cell.isUppercase !== next.isUppercase;
   const isTermBeforeName = cell.isGeneric && !next.isGeneric;
   const isGrapeBeforeList = cell.hasGrape && next.text.includes(',');
-  return changesCase || isTermBeforeName || isGrapeBeforeList;
+  const isListBeforeGrape = cell.text.includes(',') && next.hasGrape;
+  return changesCase || isTermBeforeName || isGrapeBeforeList || isListBeforeGrape;
+}
+
+/**
+ * True for two names in one table row, which are a drink and its producer. An age is not a name.
+ */
+function areNameColumns(cell: Cell, next: Cell): boolean {
+  return sharesBaseline(cell, next) && !next.isGeneric && !LEADING_DIGIT.test(next.text);
 }
 
 function joinNameCells(cells: Cell[]): string {
   return cells
     .map((cell, index) => {
       const next = cells[index + 1];
-      return next && needsComma(cell, next)
-        ? `${cell.text.replace(TRAILING_SEPARATOR, '')},`
-        : cell.text;
+      if (!next) return cell.text;
+      const isSeparate = needsComma(cell, next) || (index === 0 && areNameColumns(cell, next));
+      return isSeparate ? `${cell.text.replace(TRAILING_SEPARATOR, '')},` : cell.text;
     })
     .join(' ');
 }

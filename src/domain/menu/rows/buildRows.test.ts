@@ -29,9 +29,9 @@ test('an unpriced table with a header row is recognized by its column of styles'
   );
 
   expect(parseTextsAndDetails(lines)).toEqual([
-    ['Night Shift Ironworks', 'Stout'],
-    ['Low Tide Harbor', 'Pilsner'],
-    ['Green Room Foxglove', 'IPA'],
+    ['Night Shift, Ironworks', 'Stout'],
+    ['Low Tide, Harbor', 'Pilsner'],
+    ['Green Room, Foxglove', 'IPA'],
   ]);
 });
 
