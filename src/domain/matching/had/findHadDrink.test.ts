@@ -58,6 +58,10 @@ test.each([
   ['Elkhom Merlot', buildWine('Elkhorn Merlot')],
   ['Harbor Bmwn Ale', buildBeer('Harbor Brown Ale')],
   ['Harbor Fog oe Bell', buildBeer('Harbor Fog Bell')],
+  ['Pilsner, Harbor Brewing - Elm Falls, OR', buildBeer('Harbor Pilsner')],
+  ['Harbor Porter, Tarn Cross, England', buildBeer('Harbor Porter')],
+  ['Hefeweizen, Corbin Brothers', buildBeer('Corbin Hefeweizen')],
+  ['Serenata, Bodegas Aubert Duret', buildWine('Serenata')],
   ['山崎 12', buildSpirit('山崎 12')],
 ])('"%s" is the logged %j', (line, drink) => {
   expect(matchLine(line, [drink]).bucket).toBe('had');
@@ -109,6 +113,13 @@ test.each([
   ['Veuve Clicquot, La Grande Dame', buildWine('Veuve Clicquot')],
   ['Kestrel “Morning Song” Rosé', buildWine('Kestrel Morning Song')],
   ['Stone Hill Quarry II', buildWine('Stone Hill Quarry')],
+  ['Sierra Nevada, Low Fog Bell, CA', buildBeer('Sierra Nevada')],
+  ['Harbor, Fog Bell, CA', buildBeer('Harbor')],
+  ['Porter, Corbin Brewing, Elm Falls, OR', buildBeer('Harbor Porter')],
+  ['Serenata, Bodegas Aubert', buildWine('Serenata', 'Duret')],
+  ['Serenata, Bodegas Aubert', buildWine('Duret Serenata')],
+  ['Serenata Reserva, Bodegas Aubert', buildWine('Serenata')],
+  ['Kestrel Merlot, Fog Bell Vineyard', buildWine('Kestrel Merlot')],
   ['Heineken 0.0', buildBeer('Heineken')],
   ['Heineken 0.0%', buildBeer('Heineken')],
 ])('"%s" is not the logged %j', (line, drink) => {

@@ -1,10 +1,19 @@
+import { parseWordSet } from '../../dictionary/parseWordSet';
 import { appliesToCategory, getAspect, getLineage, type Term } from '../../dictionary/term';
 import { isDictionaryFeature } from '../../taste/features';
-import { CITIES, OPTIONAL_WORDS, STATE_CODES } from '../vocabulary';
-import { getWordTerms, isInitial, isNumber, isTown, type Word } from '../words';
+import { CITIES, COMPANY_WORDS, OPTIONAL_WORDS, STATE_CODES } from '../vocabulary';
+import { getWordTerms, isInitial, isNumber, isSignificant, isTown, type Word } from '../words';
 import { isSpelledBy } from './alignWords';
 import type { Comparison } from './compareDrink';
 import { findMisreadTerms } from './findMisreadTerms';
+
+/** Words that mark a producer's name, besides `COMPANY_WORDS`. */
+const FAMILY_WORDS = parseWordSet('brothers figli gebruder hermanos hijos sohne sons');
+/** The `COMPANY_WORDS` that also occur in the name of a cuvée or a style. */
+const AMBIGUOUS_COMPANY_WORDS = parseWordSet(
+  'beer estate familia family vina vineyard vineyards wine',
+);
+const TWO_LETTERS = /^[a-z]{2}$/;
 
 /** True for a second region, or a narrower beer style, after the whole name: "Cava Penedès". */
 function restatesName(term: Term, { lineWords: { words }, nameWords }: Comparison): boolean {
@@ -70,32 +79,78 @@ function isBinOrPrice(
   return word === words.at(-1) && (category === 'wine' || nameWords.some(isNumber));
 }
 
-/**
- * True for a state code, a city, or a town after a beer's style. After a wine, an unknown word
- * before a country is excluded, since it is as often a vineyard.
- */
-function isOrigin(word: Word, { lineWords: { words, category } }: Comparison): boolean {
-  if (STATE_CODES.has(word.token)) return word === words.at(-1);
-  if (CITIES.has(word.token)) return word !== words[0];
-  return category === 'beer' && followsStyle(word, words) && isTown(word, words);
+function getPhraseWords(word: Word, { lineWords }: Comparison): Word[] {
+  return lineWords.phrases.find(({ words }) => words.includes(word))?.words ?? [];
 }
 
-/** True for a word of a known brand, if the drink was logged without a producer or a brand. */
-function isOmittedBrand(word: Word, { nameWords, producerWords }: Comparison): boolean {
+/**
+ * True if a state or a country follows `word`, including a final code that is also a word: "OR".
+ */
+function precedesStateOrCountry(word: Word, words: Word[]): boolean {
+  const endsInCode = TWO_LETTERS.test(words.at(-1)?.token ?? '');
+  return isTown(word, words) || (endsInCode && word === words.at(-2));
+}
+
+/**
+ * True if `drinkWords` may name only a brewery, so that the next phrase may name one of its beers.
+ */
+function couldBeBreweryAlone(drinkWords: Word[]): boolean {
+  return drinkWords.length === 1 || drinkWords.every(({ isBrand }) => isBrand);
+}
+
+/**
+ * True if the phrase of `word` is between the whole name and a state or country: "Elm Falls, OR".
+ */
+function isInTownPhrase(word: Word, comparison: Comparison): boolean {
+  const { lineWords, nameWords, producerWords, sharedWords } = comparison;
+  const phraseWords = getPhraseWords(word, comparison);
+  if (phraseWords.some((other) => sharedWords.has(other))) return false;
+  if (!precedesStateOrCountry(phraseWords.at(-1) ?? word, lineWords.words)) return false;
+  const drinkWords = [...producerWords, ...nameWords].filter(isSignificant);
+  const earlierWords = lineWords.words.slice(0, lineWords.words.indexOf(word));
+  return !couldBeBreweryAlone(drinkWords) && isSpelledBy(drinkWords, earlierWords);
+}
+
+/**
+ * True for a state code, a city, or a beer's town. After a wine, an unknown word before a country
+ * is excluded, since it is as often a vineyard.
+ */
+function isOrigin(word: Word, comparison: Comparison): boolean {
+  const { words, category } = comparison.lineWords;
+  if (STATE_CODES.has(word.token)) return word === words.at(-1);
+  if (CITIES.has(word.token)) return word !== words[0];
+  if (category !== 'beer') return false;
+  return (followsStyle(word, words) && isTown(word, words)) || isInTownPhrase(word, comparison);
+}
+
+function marksProducer({ token }: Word): boolean {
   return (
-    word.isBrand === true && producerWords.length === 0 && !nameWords.some(({ isBrand }) => isBrand)
+    FAMILY_WORDS.has(token) || (COMPANY_WORDS.has(token) && !AMBIGUOUS_COMPANY_WORDS.has(token))
   );
+}
+
+/**
+ * True for a word of the producer of a drink that was logged without one. The producer is a known
+ * brand, or a phrase with a company word: "Morning Song, Bodegas Aubert".
+ */
+function isOmittedProducer(word: Word, comparison: Comparison): boolean {
+  const { nameWords, producerWords, sharedWords } = comparison;
+  if (producerWords.length > 0 || nameWords.some(({ isBrand }) => isBrand)) return false;
+  if (word.isBrand) return true;
+  const phraseWords = getPhraseWords(word, comparison);
+  const hasLoggedName = phraseWords.some((other) => isSignificant(other) && sharedWords.has(other));
+  return !hasLoggedName && phraseWords.some(marksProducer);
 }
 
 /** True for an extra word that adds information about the drink, without naming another. */
 export function isAnnotation(word: Word, comparison: Comparison): boolean {
-  if (OPTIONAL_WORDS.has(word.token)) return true;
+  if (OPTIONAL_WORDS.has(word.token) || FAMILY_WORDS.has(word.token)) return true;
   if (word.term) return isCompatibleTerm(word.term, comparison);
   if (isNumber(word)) return isBinOrPrice(word, comparison);
   return (
     isInitial(word) ||
     isOrigin(word, comparison) ||
-    isOmittedBrand(word, comparison) ||
+    isOmittedProducer(word, comparison) ||
     isMisreadTerm(word, comparison)
   );
 }
