@@ -3,7 +3,9 @@ import type { Category, LiquidColor } from '../drink';
 /** The kinds of term that describe a drink, and that a drink has a field for. */
 export type DescriptorKind = 'grape' | 'style' | 'region';
 
-/** A `keyword` ("brewery") or a `brand` ("Guinness") is evidence of a category, and has no field. */
+/**
+ * A `keyword` ("brewery") or a `brand` ("Guinness") is evidence of a category, and has no field.
+ */
 export type TermKind = DescriptorKind | 'keyword' | 'brand';
 
 export interface Term {

@@ -5,7 +5,9 @@ const MIN_LENGTH_FOR_TWO_EDITS = 9;
 const NUMBER = /^\d+$|\d\d/;
 const CONFUSABLE = /[l10]/;
 
-/** Maps the characters that OCR confuses (i, l and 1; o and 0) to one of them, except in a number. */
+/**
+ * Maps the characters that OCR confuses (i, l and 1; o and 0) to one of them, except in a number.
+ */
 export function foldConfusables(token: string): string {
   if (!CONFUSABLE.test(token) || NUMBER.test(token)) return token;
   return token.replace(/[l1]/g, 'i').replace(/0/g, 'o');

@@ -1,4 +1,6 @@
-/** Comma-separated entries of `BRANDS`, by the terms of the drink that each name means on its own. */
+/**
+ * Comma-separated entries of `BRANDS`, by the terms of the drink that each name means on its own.
+ */
 export const BRANDS_BY_DESCRIPTION: Record<string, string> = {
   Champagne: `
     Billecart-Salmon, Bollinger, Dom Pérignon, Krug, Lanson, Laurent-Perrier, Louis Roederer, Moët,

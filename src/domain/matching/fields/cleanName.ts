@@ -32,7 +32,10 @@ export function removeVintage(name: string, category: Category): string {
   return collapseWhitespace(rest).replaceAll(' ,', ',').replace(EDGE_PUNCTUATION, '') || name;
 }
 
-/** True if `phrase` only states an origin or a style, and `precedingWords` name the drink without it. */
+/**
+ * True if `phrase` only states an origin or a style, and `precedingWords` name the drink without
+ * it.
+ */
 function isRedundant(phrase: Word[], precedingWords: Word[], category: Category): boolean {
   if (!phrase.every((word) => word.term ?? !isSignificant(word))) return false;
   const isComplete =

@@ -39,7 +39,9 @@ function alignJoinedWords(
   }
 }
 
-/** True if `read` could be `word` abbreviated or badly misread: "R." for Robert, "Maus" for Haus. */
+/**
+ * True if `read` could be `word` abbreviated or badly misread: "R." for Robert, "Maus" for Haus.
+ */
 function isDamagedForm(read: Word, word: Word, precedesSharedWord: boolean): boolean {
   const [readToken, token] = [read.foldedToken, word.foldedToken];
   if (!(isProper(read) || isInitial(read)) || DIGIT.test(word.token)) return false;

@@ -62,7 +62,9 @@ function sharesVineyard(
   return [drinkPhrases, linePhrases].some((phrases) => countSharedNames(phrases, sharedWords) > 1);
 }
 
-/** Returns the significant `words` that are not in the `features` or the other fields of `drink`. */
+/**
+ * Returns the significant `words` that are not in the `features` or the other fields of `drink`.
+ */
 function findExtraWords(words: Word[], drink: Drink, features: readonly Feature[]): Word[] {
   const unexplainedWords = words.filter(
     (word) => isSignificant(word) && !(word.term && features.includes(word.term)),

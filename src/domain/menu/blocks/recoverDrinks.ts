@@ -1,4 +1,6 @@
-/** Deleting an extra line costs less than missing a drink, so doubtful rows start their own block. */
+/**
+ * Deleting an extra line costs less than missing a drink, so doubtful rows start their own block.
+ */
 import { computeShare, holdsForMost, sliceWindow, splitWhere } from '../arrays';
 import { areAligned } from '../geometry/box';
 import { haveSameTypography, isMuchLarger } from '../geometry/typography';
@@ -67,7 +69,9 @@ function repeatsName(row: OrderedRow, block: Block, peers: Block[]): boolean {
   return computeShare(peers, (peer) => findNameRows(peer).length > 1) < MAX_TWO_NAME_SHARE;
 }
 
-/** True if `rows` are a whole drink as `peers` print one: the same kinds of row in the same order. */
+/**
+ * True if `rows` are a whole drink as `peers` print one: the same kinds of row in the same order.
+ */
 function hasUsualStructure(rows: OrderedRow[], peers: Block[]): boolean {
   const getStructure = (blockRows: OrderedRow[]): string =>
     blockRows.length === 1

@@ -17,7 +17,9 @@ export function findRightNeighbor<T extends Box>(box: Box, neighbors: T[]): T | 
   return findMinimum(candidates, (other) => other.left);
 }
 
-/** Groups `boxes` into chains that run left to right along a baseline, as far as `canLink` holds. */
+/**
+ * Groups `boxes` into chains that run left to right along a baseline, as far as `canLink` holds.
+ */
 export function chainBaselines<T extends Box>(
   boxes: readonly T[],
   canLink: (left: T, right: T, neighbors: T[]) => boolean = () => true,

@@ -49,7 +49,9 @@ function findGutter(pairs: Map<Row, Row>): number | undefined {
   return gutter;
 }
 
-/** True if `rows` are only the headings of `otherRows`, set in the margin or centered on the page. */
+/**
+ * True if `rows` are only the headings of `otherRows`, set in the margin or centered on the page.
+ */
 function areHeadingsOf(rows: Row[], otherRows: Row[]): boolean {
   return (
     MIN_ROWS_PER_HEADING * rows.length <= otherRows.length &&
