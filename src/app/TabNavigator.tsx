@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { JournalScreen } from '../features/journal/JournalScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
-import { ScanScreen } from '../features/scan/ScanScreen';
+import { ScanScreen } from '../features/scan/start/ScanScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import type { TabParamList } from '../navigation/routes';
 import { TabBar } from './TabBar';

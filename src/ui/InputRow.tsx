@@ -26,6 +26,6 @@ export function InputRow({ label, errorMessage, ...inputProps }: InputRowProps):
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: GUTTER },
-  input: { flex: 1, minHeight: 52, textAlign: 'right' },
+  input: { flex: 1, minHeight: 52, marginLeft: 8, textAlign: 'right' },
   error: { paddingBottom: 12 },
 });

@@ -14,7 +14,7 @@ import { useServices } from '../services/useServices';
 import { FLOATING_SHADOW } from './colors';
 import { layout } from './layout';
 import { Text } from './Text';
-import { CARD_RADIUS, GUTTER, MIN_TOUCH_SIZE, useColors } from './theme';
+import { GUTTER, MIN_TOUCH_SIZE, useColors } from './theme';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 import { WindowOverlay } from './WindowOverlay';
@@ -53,32 +53,39 @@ function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): R
   return (
     <View
       style={[
-        layout.row,
-        styles.toast,
+        styles.container,
         {
           bottom: bottomInset + BOTTOM_OFFSET + extraBottomOffset,
-          backgroundColor: colors.deepBurgundy,
           pointerEvents: action ? 'auto' : 'none',
         },
       ]}
     >
-      <Text variant="callout" color="onDark" numberOfLines={3} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable
-          accessibilityLabel={action.label}
-          onPress={() => {
-            onClose();
-            action.onPress();
-          }}
-          style={[layout.center, styles.action]}
-        >
-          <Text variant="bodyStrong" color="onDark">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View
+        style={[
+          layout.row,
+          styles.toast,
+          action && layout.fill,
+          { backgroundColor: colors.deepBurgundy },
+        ]}
+      >
+        <Text variant="callout" color="onDark" numberOfLines={3} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            accessibilityLabel={action.label}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+            style={[layout.center, styles.action]}
+          >
+            <Text variant="bodyStrong" color="onDark">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -108,14 +115,14 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  container: {
     position: 'absolute',
     left: GUTTER,
     right: GUTTER,
-    paddingHorizontal: GUTTER,
-    borderRadius: CARD_RADIUS,
-    boxShadow: FLOATING_SHADOW,
+    flexDirection: 'row',
+    justifyContent: 'center',
   },
-  message: { flex: 1, marginVertical: 16 },
+  toast: { flexShrink: 1, paddingHorizontal: 20, borderRadius: 24, boxShadow: FLOATING_SHADOW },
+  message: { flexGrow: 1, flexShrink: 1, marginVertical: 14 },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
 });

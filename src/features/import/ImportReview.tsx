@@ -4,9 +4,9 @@ import { planImport } from '../../import-export/planImport';
 import { useServices } from '../../services/useServices';
 import { useJournalQuery } from '../../store/hooks/useJournalQuery';
 import { BusyPage } from '../../ui/BusyPage';
-import { ChoiceRows, type ChoiceProps } from './ChoiceRows';
 import { ImportResult } from './ImportResult';
-import { PlanPreview } from './PlanPreview';
+import { ChoiceRows, type ChoiceProps } from './preview/ChoiceRows';
+import { PlanPreview } from './preview/PlanPreview';
 import { useImportCommit } from './useImportCommit';
 import { usePreviousStep } from './usePreviousStep';
 

@@ -169,3 +169,13 @@ test('toggling a favorite re-renders one row', async () => {
   const changedProps = getTitleProps().filter((props) => !previousProps.includes(props));
   expect(changedProps.map((props) => props.children)).toEqual(['Drink 3']);
 });
+
+test('a long list of tags starts with the most used ones', async () => {
+  const tags = [...'ABCDEFGHIJKLMZ'].map((letter) => buildLabel({ label: `Tag ${letter}` }));
+  await renderApp({ tags, moments: [buildMoment({ tagIds: [tags.at(-1).id] })] });
+
+  await pressButton('Filters');
+
+  expect(screen.getByRole('button', { name: 'Tag Z' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '2 more' })).toBeOnTheScreen();
+});

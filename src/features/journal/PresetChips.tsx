@@ -67,7 +67,8 @@ export function PresetChips({
   function showMenu(): void {
     dialogs.showActionSheet({
       title: 'Presets',
-      message: 'A preset is a saved filter. Touch and hold its chip to rename or delete it.',
+      message:
+        'A preset is a saved filter. Touch and hold one in the Journal to rename or delete it.',
       actions: [
         ...presets.map(({ name, criteria: saved }) => ({
           label: name,

@@ -119,5 +119,5 @@ export function ProfileScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: 0, paddingVertical: 6 },
+  chart: { gap: 0, paddingTop: 8, paddingBottom: 10 },
 });

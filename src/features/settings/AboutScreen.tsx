@@ -37,7 +37,7 @@ export function AboutScreen(): ReactElement {
           <ListRow
             icon={Smartphone}
             title="Your journal stays with you"
-            subtitle="On this iPhone, and in your own iCloud if you choose."
+            subtitle="On this iPhone, and in iCloud if you sync."
           />
           <ListRow
             icon={ScanText}
