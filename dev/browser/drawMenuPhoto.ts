@@ -7,7 +7,7 @@ type Menu = Record<string, Record<string, string>>;
 const SAMPLE_MENU: Menu = {
   'WHITE WINE': {
     'Mosel Riesling Feinherb 2022': '$13',
-    'Albariño, Rías Baixas 2023': '$12',
+    'Soave Classico 2023': '$12',
     'Clos Marelle Montlouis 2021': '$15',
   },
   'RED WINE': {

@@ -58,6 +58,30 @@ test('OCR reads a menu photo into a verdict with three groups', async () => {
   assert.match(verdict, /Had 1 · Matches [1-9] · New [1-9] — picks: Mosel Riesling/);
 });
 
+test('OCR reads a photo offline', async (context) => {
+  for (const label of ['OK', 'Back', 'Back']) await app.pressControl(label);
+  await app.page.context().setOffline(true);
+  context.after(() => app.page.context().setOffline(false));
+
+  await app.chooseFile('Choose from library', await drawMenuPhoto(browser));
+
+  assert.match(await app.getControl('Drink 1').inputValue(), /^Mosel Riesling/);
+});
+
+test('a covered Journal mounts a bounded number of rows', async () => {
+  const rows = Array.from({ length: 300 }, (_, index) => `Cuvée ${index},4`);
+  const buffer = Buffer.from(['Wine,Rating', ...rows].join('\n'));
+  for (const label of ['Back', 'Settings', /^Import from another app/])
+    await app.pressControl(label);
+  await app.chooseFile('Choose file', { name: 'wines.csv', mimeType: 'text/csv', buffer });
+  for (const label of ['Continue', 'Import 300 moments']) await app.pressControl(label);
+  await app.waitForText('300 moments imported');
+
+  const rowCount = await app.page.getByTestId('moment-row').count();
+
+  assert.ok(rowCount < 50, `rowCount is ${rowCount}`);
+});
+
 test('the preview requests nothing from another host', () => {
   const origins = new Set(app.requestedUrls.map((url) => new URL(url).origin));
 

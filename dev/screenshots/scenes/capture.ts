@@ -20,6 +20,19 @@ export const scenes: Scene[] = [
       await saveScreenshot('capture-storage-full');
       await app.pressControl('Cancel');
       await saveScreenshot('capture-discard');
+      await app.configureServices(({ faults }) => (faults.isStorageFull = false));
+      await app.pressControl('Discard');
+      await app.pressControl('Add moment');
+      await app.pressControl(/^Barolo Cannubi/);
+      await saveScreenshot('capture-repeat');
+      await app.configureServices(({ photoPicker }) => {
+        photoPicker.pickImages = async ({ source }) => ({ kind: 'denied', source });
+      });
+      await app.pressControl('Camera');
+      await saveScreenshot('capture-camera-denied');
+      await app.pressControl('Cancel');
+      await app.pressControl('Save');
+      await saveScreenshot('capture-logged');
     },
   },
 ];

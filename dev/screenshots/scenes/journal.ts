@@ -11,6 +11,9 @@ export const scenes: Scene[] = [
       await app.pressControl('Photo 2 of 3');
       await saveScreenshot('moment-photo-viewer');
       await app.pressControl('Close');
+      await app.pressControl('Sam');
+      await saveScreenshot('moment-person');
+      await app.pressControl('Back');
       await app.scrollDown(2000);
       await saveScreenshot('moment-scrolled');
       await app.pressControl('Back');
@@ -30,6 +33,11 @@ export const scenes: Scene[] = [
       await saveScreenshot('filters-custom-dates');
       await app.pressControl(/^Apply/);
       await saveScreenshot('journal-filtered');
+      await app.pressControl('Presets');
+      await saveScreenshot('presets-menu');
+      await app.pressControl('New preset…');
+      await app.pressControl('Save as preset');
+      await saveScreenshot('presets-name');
     },
   },
   {
