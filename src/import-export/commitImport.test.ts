@@ -70,14 +70,21 @@ test('imported and undone records pass the validation of backups and sync', asyn
   expect(journalRecordsSchema.assert(records)).toEqual(records);
 });
 
-test('undo removes the moments and their new tags, bypassing Recently Deleted', async () => {
+test('undo removes the moments, bypassing Recently Deleted', async () => {
   const { journal } = await openImportedJournal();
 
   await undoImport(journal);
 
   expect(listNames(journal)).toEqual([]);
-  expect(listTags(journal)).toEqual([]);
   expect(listRecentlyDeleted(journal.records)).toEqual([]);
+});
+
+test('undo removes the tags that the import created', async () => {
+  const { journal } = await openImportedJournal();
+
+  await undoImport(journal);
+
+  expect(listTags(journal)).toEqual([]);
 });
 
 test('undo keeps an edited moment and its tag', async () => {

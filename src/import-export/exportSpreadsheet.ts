@@ -1,4 +1,4 @@
-import { csvFormatRows } from 'd3-dsv';
+import { csvFormatRow } from 'd3-dsv';
 import { getMomentDate, getWallTimeMs } from '../domain/localTime';
 import type { Moment } from '../domain/moment';
 import { toTimestamp } from '../domain/syncedRecord';
@@ -49,9 +49,11 @@ const COLUMNS: Record<ColumnName, CellGetter> = {
 export function exportSpreadsheet(records: RecordReader): Uint8Array {
   const cellGetters = Object.values(COLUMNS);
   const { entries } = records.getIndex(Timeline);
-  const rows = entries.map(({ moment }) =>
-    cellGetters.map((getCell) => escapeFormula(String(getCell(moment, records) ?? '').trim())),
+  const lines = entries.map(({ moment }) =>
+    csvFormatRow(
+      cellGetters.map((getCell) => escapeFormula(String(getCell(moment, records) ?? '').trim())),
+    ),
   );
-  const text = csvFormatRows([Object.keys(COLUMNS), ...rows]);
+  const text = [csvFormatRow(Object.keys(COLUMNS)), ...lines].join('\n');
   return new TextEncoder().encode(`${BYTE_ORDER_MARK}${text}\n`);
 }
