@@ -5,14 +5,17 @@ import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { ScanScreen } from '../features/scan/start/ScanScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import type { TabParamList } from '../navigation/routes';
+import { useToast } from '../ui/Toast';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  const { hideToast } = useToast();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenListeners={{ tabPress: hideToast }}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Journal" component={JournalScreen} />

@@ -65,7 +65,7 @@ function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): R
           layout.row,
           styles.toast,
           action && layout.fill,
-          { backgroundColor: colors.deepBurgundy },
+          { backgroundColor: colors.deepBurgundy, borderColor: colors.burgundy },
         ]}
       >
         <Text variant="callout" color="onDark" numberOfLines={3} style={styles.message}>
@@ -122,7 +122,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'center',
   },
-  toast: { flexShrink: 1, paddingHorizontal: 20, borderRadius: 24, boxShadow: FLOATING_SHADOW },
+  toast: {
+    flexShrink: 1,
+    paddingHorizontal: 20,
+    borderRadius: 24,
+    borderWidth: 1,
+    boxShadow: FLOATING_SHADOW,
+  },
   message: { flexGrow: 1, flexShrink: 1, marginVertical: 14 },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
 });

@@ -173,11 +173,11 @@ test('a moment that the search hides is confirmed in a toast', async () => {
   expect(screen.getByText('Logged Harbor Light')).toBeOnTheScreen();
 });
 
-test('the confirmation does not cover the next form', async () => {
+test.each(['Add moment', 'Settings'])('"%s" dismisses the confirmation', async (buttonName) => {
   await openCapture();
   for (const name of [/^Harbor Light/, 'Save']) await pressButton(name);
 
-  await pressButton('Add moment');
+  await pressButton(buttonName);
 
   expect(screen.queryByText('Logged Harbor Light')).not.toBeOnTheScreen();
 });
