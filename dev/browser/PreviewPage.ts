@@ -67,8 +67,15 @@ export class PreviewPage {
     await this.page.getByText(text).and(this.page.locator(EXPOSED_ELEMENT)).first().waitFor();
   }
 
+  /** `rowIndex` counts from the top of the screen: recycled rows are out of document order. */
   async openMoment(rowIndex: number): Promise<void> {
-    await this.page.getByTestId('moment-row').nth(rowIndex).click();
+    const rows = this.page.getByTestId('moment-row').and(this.page.locator(EXPOSED_ELEMENT));
+    await rows.nth(rowIndex).waitFor();
+    const tops = await rows.evaluateAll((elements) =>
+      elements.map((element) => element.getBoundingClientRect().top),
+    );
+    const sortedTops = [...tops].sort((first, second) => first - second);
+    await rows.nth(tops.indexOf(sortedTops[rowIndex]!)).click();
   }
 
   /** Presses the control that opens a picker, and chooses `file` in it. */

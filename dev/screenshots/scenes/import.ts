@@ -94,6 +94,7 @@ export const scenes: Scene[] = [
       await app.pressControl(/Day first$/);
       await saveScrolledScreenshots(context, 'import-warnings');
       await app.pressControl('Back');
+      await app.pressControl('Back');
 
       await app.chooseFile('Choose file', `${FIXTURE_DIRECTORY}/spreadsheet-whisky-norwegian.csv`);
       await app.waitForText('Match your columns');
