@@ -14,6 +14,7 @@ export function PreviewDatePicker({
   mode,
   value,
   utcOffsetMinutes,
+  maximumDate,
   onChange,
 }: DatePickerProps): ReactElement {
   const colors = useColors();
@@ -26,6 +27,7 @@ export function PreviewDatePicker({
       aria-label={accessibilityLabel}
       type={type}
       value={wallTime.slice(0, length)}
+      max={maximumDate && new Date(maximumDate.getTime() + offsetMs).toISOString().slice(0, length)}
       onChange={({ target }) => {
         const wallTimeMs = Date.parse(target.value + wallTime.slice(length));
         if (target.value.length === length) onChange(new Date(wallTimeMs - offsetMs));

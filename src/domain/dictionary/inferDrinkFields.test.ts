@@ -6,6 +6,7 @@ test.each([
   ['Bourbon Barrel Stout', { category: 'beer', style: 'Stout' }],
   ['Lagavulin 16, Islay', { category: 'spirit', style: 'Scotch', region: 'Islay' }],
   ['Wild Turkey', { category: 'spirit', style: 'Bourbon' }],
+  ['Negroni', { category: 'spirit' }],
   ['Old Forester 1920', { category: 'spirit', style: 'Bourbon' }],
   ['Merlot 2031', { category: 'wine', grapes: ['Merlot'] }],
   ['Something from Anna', {}],

@@ -187,3 +187,9 @@ test('an edit changes only the edited field', async () => {
     { ...moment, note: 'Better the next day', updatedAt: TEST_NOW },
   ]);
 });
+
+test('the date picker offers no future date', async () => {
+  await openCapture();
+
+  expect(screen.getByLabelText('When')).toHaveProp('maximumDate', new Date(TEST_NOW));
+});

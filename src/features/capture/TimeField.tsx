@@ -27,6 +27,7 @@ export function TimeField(): ReactElement {
           mode={time.isDateOnly ? 'date' : 'datetime'}
           value={new Date(time.occurredAt)}
           utcOffsetMinutes={time.utcOffsetMinutes}
+          maximumDate={new Date(Math.max(clock.getTimeMs(), Date.parse(time.occurredAt)))}
           accentColor={colors.accent}
           onChange={(date) => setValue({ ...time, occurredAt: date.toISOString() })}
         />

@@ -17,9 +17,10 @@ export const KEYWORDS: Record<Category, string> = {
     draft, drafts, draught, growler, hop, hopped, hoppy, hops, IBU, keg, nitro, pint, pints, pivo,
     pivovar, piwo, pression, tap, taps, vom Fass, øl`,
   spirit: `
-    agave, alcools, ans d'âge, añejo, bottled in bond, cask strength, destilados, digestif,
-    digestifs, digestivi, digestivos, distillati, distillers, distillery, distilling, liquor,
-    liquors, malts, overproof, port cask, port wood, proof, schnäpse, sherry cask, sherry oak,
-    single barrel, small batch, spirit, spirits, spiritueux, spirituosen, sterke dranken, VSOP,
-    XO, year old, years old, yo, yr, yrs`,
+    agave, alcools, ans d'âge, añejo, bottled in bond, cask strength, daiquiri, destilados,
+    digestif, digestifs, digestivi, digestivos, distillati, distillers, distillery, distilling,
+    highball, liquor, liquors, malts, margarita, mojito, negroni, old fashioned, overproof,
+    port cask, port wood, proof, schnäpse, sherry cask, sherry oak, single barrel, small batch,
+    spirit, spirits, spiritueux, spirituosen, sterke dranken, VSOP, XO, year old, years old, yo,
+    yr, yrs`,
 };
