@@ -56,10 +56,6 @@ test('a disliked grape excludes a wine of a loved region', () => {
   expect(results.map(({ bucket }) => bucket)).toEqual(['new', 'match']);
 });
 
-test('one moment is not yet a taste', () => {
-  expect(matchLine('Hillside Gamay', [{ name: 'Morgon', rating: 5 }]).bucket).toBe('new');
-});
-
 test('a loved country does not make all of its wines match', () => {
   const journal = repeatMoment(5, { name: 'Barolo', rating: 5 });
 
@@ -141,5 +137,21 @@ test.each(['$14', '2019', '5%', '...', 'DOCG', '“', 'Hillside '.repeat(40)])(
 
     expect(length).toBeGreaterThan(0);
     expect(length).toBeLessThanOrEqual(MAX_NAME_LENGTH);
+  },
+);
+
+test.each([
+  [4, 9, 'match'],
+  [3.5, 9, 'new'],
+  [5, 20, 'new'],
+])(
+  'one Viognier of %s stars among %s other wines makes another "%s"',
+  (rating, otherCount, expected) => {
+    const journal = [
+      { name: 'Hillside Viognier', rating },
+      ...Array(otherCount).fill({ rating: 3 }),
+    ];
+
+    expect(matchLine('Larkspur Viognier', journal).bucket).toBe(expected);
   },
 );

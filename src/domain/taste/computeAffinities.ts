@@ -10,6 +10,8 @@ const MIN_STAPLE_COUNT = 3;
 /** Relative to the count of the most-logged feature of the same kind. */
 const MIN_STAPLE_SHARE = 0.5;
 const MAX_DISLIKED_RATING = 2;
+const MAX_SMALL_CATEGORY_COUNT = 20;
+const SINGLE_MOMENT_AFFINITY = 0.5;
 /** About four stars: one 3.5 among several 4s does not change what the drinker loves. */
 export const MIN_LOVED_RATING = 3.9;
 
@@ -30,14 +32,14 @@ function isDisliked(totals: FeatureTotals): boolean {
   return ratedCount >= MIN_MOMENT_COUNT && ratingSum <= MAX_DISLIKED_RATING * ratedCount;
 }
 
+function isLovedGrapeOrStyle(totals: FeatureTotals): boolean {
+  const { kind, isGeneric } = totals.feature;
+  return kind !== 'region' && !isGeneric && (getAverageRating(totals) ?? 0) >= MIN_LOVED_RATING;
+}
+
 function isStaple(totals: FeatureTotals, maxCount: number): boolean {
-  const { feature, count } = totals;
-  return (
-    feature.kind !== 'region' &&
-    !feature.isGeneric &&
-    count >= Math.max(MIN_STAPLE_COUNT, MIN_STAPLE_SHARE * maxCount) &&
-    (getAverageRating(totals) ?? 0) >= MIN_LOVED_RATING
-  );
+  const minCount = Math.max(MIN_STAPLE_COUNT, MIN_STAPLE_SHARE * maxCount);
+  return totals.count >= minCount && isLovedGrapeOrStyle(totals);
 }
 
 function getMaxByKind(
@@ -50,6 +52,19 @@ function getMaxByKind(
     maxima[kind] = Math.max(maxima[kind], getValue(totals));
   }
   return maxima;
+}
+
+/** A small category has few repeated features, so there one loved moment counts as well. */
+function computeSingleMomentAffinities(category: CategoryTotals): Affinity[] {
+  if (category.count > MAX_SMALL_CATEGORY_COUNT) return [];
+  return [...category.features.values()]
+    .filter((totals) => totals.count === 1 && isLovedGrapeOrStyle(totals))
+    .map((totals) => ({
+      totals,
+      value: SINGLE_MOMENT_AFFINITY,
+      isStaple: false,
+      isDisliked: false,
+    }));
 }
 
 /** Measures how much more than their average drink of `category` the drinker likes each feature. */
@@ -82,5 +97,6 @@ export function computeAffinities(category: CategoryTotals): Affinities {
     };
   }
 
-  return new Map(features.map((totals) => [totals.feature.key, computeAffinity(totals)]));
+  const affinities = [...features.map(computeAffinity), ...computeSingleMomentAffinities(category)];
+  return new Map(affinities.map((affinity) => [affinity.totals.feature.key, affinity]));
 }
