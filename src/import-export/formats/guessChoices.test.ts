@@ -63,3 +63,9 @@ test('a style that wine shares does not split a list of beers', () => {
 test('a year beside a month and a day is not the vintage', () => {
   expect(guessFromText('Beer,Year,Month,Day\nOrval,2023,3,14').columns.vintage).toBeUndefined();
 });
+
+test('without a style column, the names tell the categories of a mixed list apart', () => {
+  const { moments } = planFile('Drink,Rating\nHazy IPA,4\nBarolo 2018,5\nLagavulin 16,4');
+
+  expect(moments.map(({ category }) => category)).toEqual(['beer', 'wine', 'spirit']);
+});

@@ -39,12 +39,12 @@ function findHeaderCategories(table: Table): Category[] {
   return CATEGORIES.filter((category) => CATEGORY_HEADER_PATTERNS[category].test(header));
 }
 
-/** True if `styleColumn` tells the categories of a mixed list apart: "Red", "IPA", "Bourbon". */
-function hasMixedStyles(table: Table, styleColumn: string | undefined): boolean {
-  if (styleColumn === undefined || findHeaderCategories(table).length === 1) return false;
-  const styles = table.getValues(styleColumn, SAMPLE_ROW_COUNT);
-  const categories = new Set(styles.flatMap((style) => parseCertainCategory(style) ?? []));
-  return categories.size > 1 && doMostMatch(styles, parseCategory);
+/** True if `column` tells the categories of a mixed list apart: "Red", "IPA", "Bourbon". */
+function hasMixedCategories(table: Table, column: string | undefined): boolean {
+  if (column === undefined || findHeaderCategories(table).length === 1) return false;
+  const texts = table.getValues(column, SAMPLE_ROW_COUNT);
+  const categories = new Set(texts.flatMap((text) => parseCertainCategory(text) ?? []));
+  return categories.size > 1 && doMostMatch(texts, parseCategory);
 }
 
 function guessColumns(table: Table): ColumnMapping {
@@ -70,7 +70,9 @@ function guessColumns(table: Table): ColumnMapping {
   // Beside a month and a day, "Year" is part of the date.
   const hasDateParts = table.hasColumn('month') && table.hasColumn('day');
   if (hasDateParts && isAlias(columns.vintage ?? '', 'year')) columns.vintage = undefined;
-  if (hasMixedStyles(table, columns.style)) columns.category ??= columns.style;
+  columns.category ??= [columns.style, columns.name].find((name) =>
+    hasMixedCategories(table, name),
+  );
   return columns;
 }
 
