@@ -1,3 +1,4 @@
+import { getOrCreate } from './getOrCreate';
 import { getLabelKey, type LabelRecord } from './label';
 import { isActiveRecord } from './syncedRecord';
 import { compareText, foldText } from './text';
@@ -23,9 +24,8 @@ export class LabelDirectory {
       .sort((first, second) => compareText(first.id, second.id));
     for (const { id, label } of activeRecords) {
       const key = getLabelKey(label);
-      const joinedLabel = this.labelsByKey.get(key) ?? { id, label, recordIds: [] };
+      const joinedLabel = getOrCreate(this.labelsByKey, key, () => ({ id, label, recordIds: [] }));
       joinedLabel.recordIds.push(id);
-      this.labelsByKey.set(key, joinedLabel);
       this.labelsByRecordId.set(id, joinedLabel);
     }
     this.labels = [...this.labelsByKey.values()].sort((first, second) =>

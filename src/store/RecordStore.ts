@@ -1,4 +1,5 @@
 import { createStore, type Tables } from 'tinybase/store';
+import { getOrCreate } from '../domain/getOrCreate';
 import { isActiveMoment, type Moment, type MomentRecord } from '../domain/moment';
 import type { MomentIndex, MomentIndexClass } from '../domain/momentIndex';
 import type { Unsubscribe } from '../services/subscription';
@@ -59,9 +60,11 @@ export class RecordStore {
 
   /** Builds the index on first use; after that each changed moment updates it. */
   getIndex<T extends MomentIndex>(IndexClass: MomentIndexClass<T>): T {
-    const index = this.indexes.get(IndexClass) ?? new IndexClass(this.getActiveMoments());
-    this.indexes.set(IndexClass, index);
-    return index as T;
+    return getOrCreate(
+      this.indexes,
+      IndexClass,
+      () => new IndexClass(this.getActiveMoments()),
+    ) as T;
   }
 
   subscribeToTables(tableIds: readonly TableId[], listener: () => void): Unsubscribe {
@@ -104,8 +107,8 @@ export class RecordStore {
   }
 
   private getTable<Id extends TableId>(tableId: Id): ParsedTable<TableRecords[Id]> {
-    if (!this.parsedTables.has(tableId)) this.parsedTables.set(tableId, { recordsById: new Map() });
-    return this.parsedTables.get(tableId) as ParsedTable<TableRecords[Id]>;
+    const table = getOrCreate(this.parsedTables, tableId, () => ({ recordsById: new Map() }));
+    return table as ParsedTable<TableRecords[Id]>;
   }
 }
 

@@ -1,3 +1,4 @@
+import { getOrCreate } from '../domain/getOrCreate';
 import type { Timestamp } from '../domain/syncedRecord';
 import type { PhotoDirectory } from './PhotoDirectory';
 import type { StoredValue } from './storedValues';
@@ -38,8 +39,8 @@ export class Transaction {
 
   /** Returns this transaction's writes to one table by row id; `undefined` is a removal. */
   getPendingRecords<Id extends TableId>(tableId: Id): Map<string, TableRecords[Id] | undefined> {
-    if (!this.pendingTables.has(tableId)) this.pendingTables.set(tableId, new Map());
-    return this.pendingTables.get(tableId) as Map<string, TableRecords[Id] | undefined>;
+    const records = getOrCreate(this.pendingTables, tableId, () => new Map());
+    return records as Map<string, TableRecords[Id] | undefined>;
   }
 
   serializeChanges(): RowChange[] {
