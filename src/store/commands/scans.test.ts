@@ -15,3 +15,14 @@ test('the 21st scan removes the oldest one and its photo', async () => {
   expect(journal.records.getRecords('scans').map((scan) => scan.id)).toEqual(scanIds.slice(1));
   expect(services.fileSystem.files.size).toBe(20);
 });
+
+test('saving an unchanged scan writes nothing', async () => {
+  const { journal, services } = await openTestJournal();
+  const scan = { id: buildId(), createdAt: new Date(0).toISOString(), photos: [] };
+  await saveScan(journal, scan);
+  const { writeCount } = services.faults;
+
+  await saveScan(journal, scan);
+
+  expect(services.faults.writeCount).toBe(writeCount);
+});

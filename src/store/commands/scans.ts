@@ -18,6 +18,9 @@ export function saveScan(journal: Journal, scan: Scan, pageFile?: PageFile): Pro
     if (pageFile !== undefined) {
       transaction.addPhoto({ ...pageFile, directory: journal.scanPhotos, mode: 'move' });
     }
+    // Review also saves when it opens and closes, usually with nothing changed.
+    const storedScan = journal.records.getRecord('scans', scan.id);
+    if (JSON.stringify(scan) === JSON.stringify(storedScan)) return;
     transaction.putRecord('scans', scan);
 
     const otherScans = journal.records.getRecords('scans').filter(({ id }) => id !== scan.id);
