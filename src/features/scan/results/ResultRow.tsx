@@ -76,7 +76,7 @@ export function ResultRow({ item, logging }: ResultRowProps): ReactElement {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappedRow]}>
       <Touchable
         accessibilityLabel={joinParts([title, spokenScore, caption], ', ')}
         onPress={() => (linkedMomentId ? openMoment(linkedMomentId) : logging.openCapture(item))}
@@ -142,6 +142,7 @@ const styles = StyleSheet.create({
     paddingRight: 12,
   },
   summary: { flex: 1, paddingRight: 4 },
+  wrappedRow: { columnGap: 12, paddingBottom: 8 },
   fullWidth: { minWidth: '100%' },
   text: { flex: 1, gap: 2 },
 });
