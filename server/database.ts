@@ -38,7 +38,7 @@ export function createPool(databaseUrl: string, options: PoolConfig = {}): Pool 
 }
 
 /** Migrates the database, then runs `task` on a pool that has no statement timeout. */
-export async function withMigratedDatabase<T>(
+export async function runWithMigratedDatabase<T>(
   databaseUrl: string,
   task: (pool: Pool) => Promise<T>,
 ): Promise<T> {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { chooseSuggestion } from '../src/domain/refinement/chooseSuggestion';
 import { startTestServer } from '../test/serverSteps';
-import { withMigratedDatabase } from './database';
+import { runWithMigratedDatabase } from './database';
 import { readCatalogFiles } from './readCatalogFiles';
 import { STARTER_CATALOG_PATH } from './startServer';
 import { replaceCatalog } from './storeCatalog';
@@ -57,7 +57,7 @@ test('every name of the starter catalog finds its own entry', async (context) =>
 
 test("a vineyard that the catalog knows is not corrected to the producer's similar one", async (context) => {
   const { refiner, database } = await startTestServer(context);
-  await withMigratedDatabase(database.url, (pool) =>
+  await runWithMigratedDatabase(database.url, (pool) =>
     replaceCatalog(pool, [
       { id: '1', metadata: { name: 'Volnay, Les Brelles', category: 'wine', producer: 'Marelle' } },
       {

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { buildServer, type LogStream } from './buildServer';
 import type { ServerConfig } from './config';
-import { withMigratedDatabase } from './database';
+import { runWithMigratedDatabase } from './database';
 import { readCatalogFiles } from './readCatalogFiles';
 import { seedCatalog } from './storeCatalog';
 
@@ -14,7 +14,7 @@ export async function startServer(
   logStream: LogStream,
 ): Promise<FastifyInstance> {
   const starterEntries = await readCatalogFiles([STARTER_CATALOG_PATH]);
-  await withMigratedDatabase(config.databaseUrl, (pool) => seedCatalog(pool, starterEntries));
+  await runWithMigratedDatabase(config.databaseUrl, (pool) => seedCatalog(pool, starterEntries));
   const server = await buildServer(config, logStream);
   await server.listen({ host: config.host, port: config.port });
   return server;

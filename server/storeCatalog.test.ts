@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { runScript } from '../dev/server/serverProcess';
 import { startTestServer, writeCatalogFile } from '../test/serverSteps';
-import { withMigratedDatabase } from './database';
+import { runWithMigratedDatabase } from './database';
 import { replaceCatalog, seedCatalog } from './storeCatalog';
 
 const ENTRY = { id: '1', metadata: { name: 'Foghorn', category: 'beer' } };
@@ -25,7 +25,7 @@ test('catalog:import replaces the catalog of a running server', async (context) 
 test('a replacement that fails in the database keeps the previous catalog', async (context) => {
   const { database, refiner } = await startTestServer(context);
 
-  const replacement = withMigratedDatabase(database.url, (pool) =>
+  const replacement = runWithMigratedDatabase(database.url, (pool) =>
     replaceCatalog(pool, [ENTRY, ENTRY]),
   );
 
@@ -36,7 +36,7 @@ test('a replacement that fails in the database keeps the previous catalog', asyn
 test('seeding leaves an existing catalog alone', async (context) => {
   const { database, refiner } = await startTestServer(context);
 
-  await withMigratedDatabase(database.url, (pool) => seedCatalog(pool, [ENTRY]));
+  await runWithMigratedDatabase(database.url, (pool) => seedCatalog(pool, [ENTRY]));
 
   assert.deepEqual(await findNames(refiner), ['Orval']);
 });

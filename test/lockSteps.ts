@@ -24,7 +24,7 @@ export async function renderUnlockedApp() {
   return services;
 }
 
-export async function backgroundApp(services: TestServices, durationMs: number) {
+export async function moveAppToBackground(services: TestServices, durationMs: number) {
   await setLifecycleState(services, 'inactive');
   await setLifecycleState(services, 'background');
   await advanceTime(services, durationMs);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { backgroundApp, passAuthentication, renderUnlockedApp } from '../../test/lockSteps';
+import { moveAppToBackground, passAuthentication, renderUnlockedApp } from '../../test/lockSteps';
 import {
   answerDialog,
   openLink,
@@ -80,7 +80,7 @@ test.each([
   [SCAN_URL, 'Scan a menu'],
 ])('%s waits through a cancelled prompt, and opens after the unlock', async (url, title) => {
   const services = await renderUnlockedApp();
-  await backgroundApp(services, 120_000);
+  await moveAppToBackground(services, 120_000);
   await openLink(services, url);
   await setLifecycleState(services, 'active');
   await answerDialog(services, 'Cancel');

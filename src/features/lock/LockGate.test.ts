@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/createTestServices';
 import {
-  backgroundApp,
+  moveAppToBackground,
   passAuthentication,
   PRIVATE_NAME,
   renderLockedApp,
@@ -36,7 +36,7 @@ test('a locked launch renders no content, even hidden', async () => {
 
 test('a return within 60 seconds does not lock', async () => {
   const services = await renderUnlockedApp();
-  await backgroundApp(services, 59_000);
+  await moveAppToBackground(services, 59_000);
 
   await setLifecycleState(services, 'active');
 
@@ -48,7 +48,7 @@ test.each([
   ['to before the app left', 1000, '2026-01-01T00:00:00.000Z'],
 ])('setting the clock back %s still locks', async (_description, durationMs, timestamp) => {
   const services = await renderUnlockedApp();
-  await backgroundApp(services, durationMs);
+  await moveAppToBackground(services, durationMs);
   services.clock.setTime(timestamp);
 
   await setLifecycleState(services, 'active');
@@ -75,7 +75,7 @@ test('the lock is in a window overlay that is modal for VoiceOver', async () => 
 
 test('the lock screen does not reuse the overlay that mounted in the background', async () => {
   const services = await renderUnlockedApp();
-  await backgroundApp(services, 120_000);
+  await moveAppToBackground(services, 120_000);
   const backgroundOverlay = getOverlay();
 
   await setLifecycleState(services, 'active');
@@ -101,7 +101,7 @@ test('a deletion confirmed above the lock screen deletes nothing', async () => {
   const services = await renderUnlockedApp();
   await pressButton(new RegExp(`^${PRIVATE_NAME}`));
   await pressButton('Delete');
-  await backgroundApp(services, 120_000);
+  await moveAppToBackground(services, 120_000);
   await setLifecycleState(services, 'active');
   await answerDialog(services, 'Cancel');
 
@@ -114,7 +114,7 @@ test('a name entered above the lock screen is not saved', async () => {
   const services = await renderUnlockedApp();
   await pressButton('Filters');
   await pressButton('Save as preset');
-  await backgroundApp(services, 120_000);
+  await moveAppToBackground(services, 120_000);
   await setLifecycleState(services, 'active');
   await answerDialog(services, 'Cancel');
 
@@ -127,7 +127,7 @@ test('an open draft is hidden by the lock and intact after it', async () => {
   const services = await renderUnlockedApp();
   await pressButton('Add moment');
   await typeText('Drink name', 'Half-typed');
-  await backgroundApp(services, 120_000);
+  await moveAppToBackground(services, 120_000);
   await setLifecycleState(services, 'active');
   expect(screen.queryByLabelText('Drink name')).not.toBeOnTheScreen();
 

@@ -20,7 +20,7 @@ const MENU = ['Mosel Rieslinq Kabinet 2021 $13', 'Alta Malbec 2020 $11'];
 const LINES = ['Mosel Rieslinq Kabinet 2021', 'Alta Malbec 2020'];
 const SUGGESTION = 'Mosel Riesling Kabinett 2021';
 
-function withHttpRefiner(services) {
+function installHttpRefiner(services) {
   return {
     ...services,
     nameRefiner: createHttpNameRefiner('https://refiner.test', services.clock),
@@ -105,7 +105,7 @@ test('a late reply offers nothing for a line that was edited meanwhile', async (
 
 test('a request times out after 5 seconds', async () => {
   mockUnansweredFetch();
-  const services = withHttpRefiner(await createRefiningServices());
+  const services = installHttpRefiner(await createRefiningServices());
   await refineMenu(services);
   await advanceTime(services, 4999);
   expect(getButton('Refine names')).toBeBusy();
@@ -125,7 +125,7 @@ test.each([
   async (_label, getBody, status) => {
     mockFetch(getBody, status);
 
-    await refineMenu(withHttpRefiner(await createRefiningServices()));
+    await refineMenu(installHttpRefiner(await createRefiningServices()));
 
     expect(screen.getByText('Refinement unavailable')).toBeOnTheScreen();
     expect(getReviewLines()).toEqual(LINES);
@@ -135,7 +135,7 @@ test.each([
 test('the request holds the text of the lines and nothing else', async () => {
   const fetchMock = mockFetch(() => ({ results: [[], []] }));
 
-  await refineMenu(withHttpRefiner(await createRefiningServices()));
+  await refineMenu(installHttpRefiner(await createRefiningServices()));
 
   expect(fetchMock.mock.calls).toEqual([
     [
@@ -152,7 +152,7 @@ test('the request holds the text of the lines and nothing else', async () => {
 });
 
 test('with default settings, scanning, logging and browsing make no network request', async () => {
-  const services = withHttpRefiner(await createTestServices());
+  const services = installHttpRefiner(await createTestServices());
   const openConnection = jest.fn();
   Object.assign(globalThis, {
     fetch: openConnection,
